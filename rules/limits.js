@@ -1,0 +1,20 @@
+/** Every size limit, so that the app stops where the server would refuse. */
+export const LIMITS = {
+  salesPerRequest: 200,
+  linesPerSale: 200,
+  saleQty: 999,
+  receiveQty: 99_999,
+  countQty: 999_999,
+  productsPerShop: 20_000,
+  itemsPerBatch: 20_000,
+  price: 10_000_000_000,
+  sizeMl: 1_000_000,
+  reorderLevel: 999_999,
+  nameLength: 120,
+  noteLength: 500,
+  barcodeLength: 64,
+  emailLength: 254,
+  passwordMinLength: 8,
+  passwordMaxBytes: 72,
+  shopsPerInvite: 100,
+};
