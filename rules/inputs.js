@@ -75,6 +75,13 @@ export const saleInput = z.object({
   lines: listField(saleLineInput, 'lines in a sale', LIMITS.linesPerSale),
 });
 
+/** Each sale inside is checked on its own, so that a bad one holds up no other. */
+export const saleQueueInput = z.object({
+  shopId: idField('shop'),
+  deviceId: textField('device id', LIMITS.nameLength),
+  sales: listField(z.unknown(), 'sales in a request', LIMITS.salesPerRequest),
+});
+
 function batchOf(mode) {
   const item = z.object({
     productId: idField('product'),

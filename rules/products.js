@@ -8,3 +8,8 @@ export function sizeLabel(sizeMl) {
   if (!sizeMl) return '';
   return sizeMl < 1000 ? `${sizeMl} ml` : `${sizeMl / 1000} L`;
 }
+
+/** Title and size, for where a product is named on one line. */
+export function productLabel(product) {
+  return [productTitle(product), sizeLabel(product.sizeMl)].filter(Boolean).join(', ');
+}

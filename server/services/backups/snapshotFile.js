@@ -1,0 +1,97 @@
+/**
+ * A snapshot is gzipped JSON, one value a line: a header, then `{ table, rows }` for up to 1,000
+ * rows at a time, then `{ end: true }`. Rows carry the database's column names.
+ */
+import { createReadStream, createWriteStream } from 'node:fs';
+import { mkdir, rm, stat } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { createGunzip, createGzip } from 'node:zlib';
+import split from 'split2';
+import { againstRule } from '../Refusal.js';
+
+const FORMAT = 'corktally-backup';
+const FORMAT_VERSION = 1;
+const ROWS_PER_LINE = 1000;
+
+/** In an order that their foreign keys allow inserting. */
+export const LEDGER_TABLES = [
+  'stock_batches',
+  'sales',
+  'sale_lines',
+  'stock_counts',
+  'stock_movements',
+];
+const TABLES = ['products', 'stock_levels', ...LEDGER_TABLES];
+
+const pathOf = ({ backupDir }, { id, shopId }) => join(backupDir, `${shopId}.${id}.jsonl.gz`);
+
+export const deleteSnapshot = (settings, backup) => rm(pathOf(settings, backup), { force: true });
+
+/** Streams the shop, as `tx` sees it, to the backup's file. Resolves to the file's size. */
+export async function writeSnapshot(tx, settings, backup) {
+  async function* lines() {
+    const { id, shopId, createdAt } = backup;
+    yield `${JSON.stringify({ format: FORMAT, version: FORMAT_VERSION, id, shopId, createdAt })}\n`;
+    for (const table of TABLES) {
+      await tx.rows(
+        `DECLARE snapshot NO SCROLL CURSOR FOR
+         SELECT row_to_json(t)::text AS json FROM ${table} t WHERE shop_id = $1`,
+        [shopId],
+      );
+      for (;;) {
+        const rows = await tx.rows(`FETCH ${ROWS_PER_LINE} FROM snapshot`);
+        if (rows.length === 0) break;
+        yield `{"table":"${table}","rows":[${rows.map((row) => row.json).join()}]}\n`;
+      }
+      await tx.rows('CLOSE snapshot');
+    }
+    yield '{"end":true}\n';
+  }
+
+  const path = pathOf(settings, backup);
+  await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+  try {
+    await pipeline(
+      lines,
+      createGzip({ level: 3 }),
+      createWriteStream(path, { mode: 0o600, flush: true }),
+    );
+  } catch (error) {
+    await deleteSnapshot(settings, backup);
+    throw error;
+  }
+  return (await stat(path)).size;
+}
+
+/** Yields each `{ table, rows }`. Throws a refusal, at the latest at the end, if any is damaged. */
+export async function* readSnapshot({ settings, log }, backup) {
+  const lines = split(JSON.parse);
+  // A failure anywhere in the pipeline also reaches the loop below, through its last stream.
+  pipeline(createReadStream(pathOf(settings, backup)), createGunzip(), lines).catch((error) =>
+    lines.destroy(error),
+  );
+  try {
+    let header;
+    let ended = false;
+    for await (const line of lines) {
+      header ??= line;
+      if (
+        header.format !== FORMAT ||
+        header.version !== FORMAT_VERSION ||
+        header.id !== backup.id
+      ) {
+        throw new Error('Wrong header');
+      }
+      if (TABLES.includes(line.table)) yield line;
+      ended = line.end === true;
+    }
+    if (!ended) throw new Error('Cut short');
+  } catch (error) {
+    log.error(`Backup ${backup.id} cannot be read: ${error.code ?? error.name}`);
+    throw againstRule(
+      'backup_damaged',
+      'This backup is damaged, so nothing was changed. Try another one',
+    );
+  }
+}

@@ -1,0 +1,46 @@
+import { voidTimeLeft } from '@corktally/rules/sales';
+import { againstRule, notAllowed, unknown } from './Refusal.js';
+import { writeToShop } from './shopVersion.js';
+import { appendMovements, movementsOfSale } from './stock/ledger.js';
+import { noLaterThan } from './time.js';
+
+const SALE_COLUMNS = `id, shop_id, user_id, at, payment_method, total, status,
+  'synced' AS sync_state, voided_at, void_received_at, void_version`;
+
+/** Voids the seller's last sale on its device. `tappedAt` decides, however late it arrives. */
+export function voidSale(deps, actor, saleId, tappedAt) {
+  return writeToShop(deps, actor, async (write) => {
+    const { tx, shopId, userId, version, now } = write;
+    const sale = await tx.row(`SELECT ${SALE_COLUMNS} FROM sales WHERE id = $1`, [saleId]);
+    if (!sale) throw unknown('sale');
+    if (sale.userId !== userId) throw notAllowed('Only the person who made a sale can void it');
+    if (sale.status === 'voided') return sale;
+
+    const at = new Date(Math.max(sale.at, noLaterThan(now, tappedAt)));
+    if (voidTimeLeft(sale.at, at) < 0) {
+      throw againstRule('void_too_late', 'A sale can only be voided within 10 minutes');
+    }
+    if (await hasLaterSale(tx, saleId)) {
+      throw againstRule('void_not_last', 'Only your last sale can be voided');
+    }
+
+    const lines = await tx.rows(
+      'SELECT product_id, qty FROM sale_lines WHERE shop_id = $1 AND at = $2 AND sale_id = $3',
+      [shopId, sale.at, saleId],
+    );
+    await appendMovements(write, movementsOfSale('void', { id: saleId, at, lines }));
+    return tx.row(
+      `UPDATE sales SET status = 'voided', voided_at = $2, void_received_at = $3, void_version = $4
+       WHERE id = $1 RETURNING ${SALE_COLUMNS}`,
+      [saleId, at, now, version],
+    );
+  });
+}
+
+function hasLaterSale(tx, saleId) {
+  return tx.row(
+    `SELECT FROM sales sale JOIN sales later USING (device_id, shop_id, user_id)
+     WHERE sale.id = $1 AND later.seq > sale.seq LIMIT 1`,
+    [saleId],
+  );
+}
