@@ -1,0 +1,83 @@
+import { productTitle } from '@corktally/rules/products';
+import { plainDigits } from '@corktally/rules/typedNumbers';
+
+// Letters that NFD does not take apart.
+const PLAIN_LETTERS = { ø: 'o', ł: 'l', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe' };
+
+function withoutAccents(text) {
+  return plainDigits(text)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f‘´]/g, '')
+    .replace(/[øłđıßæœ]/g, (letter) => PLAIN_LETTERS[letter]);
+}
+
+/** Lower-case words with no accents or punctuation. A decimal mark stays, as a point. */
+export function fold(text) {
+  const lower = text.toLowerCase();
+  return (/[^ -~]/.test(lower) ? withoutAccents(lower) : lower)
+    .replace(/(\d),(?=\d)/g, '$1.')
+    .replace(/['`]|\.(?!\d)/g, '')
+    .replace(/[^\w.\u00c0-\u1fff\u3040-\uffff]+/g, ' ')
+    .trim();
+}
+
+/** Scanners and spreadsheets add and drop leading zeros. */
+const barcodeKey = (text) =>
+  text
+    .replace(/[\s-]/g, '')
+    .replace(/^0+(?=.)/, '')
+    .toLowerCase();
+
+const sizeWords = (ml) =>
+  ml ? ` ${ml}ml ml ${ml / 10}cl cl${ml < 1000 ? '' : ` ${ml / 1000}l l`}` : '';
+
+/** Adds what lists need to a product: its `title`, and the keys it is sorted and found by. */
+export function indexProduct(product) {
+  const title = productTitle(product);
+  const sortKey = fold(title);
+  return Object.assign(product, {
+    title,
+    sortKey,
+    words: ` ${sortKey}${sizeWords(product.sizeMl)}`,
+    barcodeKey: product.barcode ? barcodeKey(product.barcode) : '',
+  });
+}
+
+export function shelfOrder(a, b) {
+  if (a.sortKey !== b.sortKey) return a.sortKey < b.sortKey ? -1 : 1;
+  return a.sizeMl - b.sizeMl || (a.id < b.id ? -1 : 1);
+}
+
+export function withBarcode(products, text) {
+  const key = barcodeKey(plainDigits(text));
+  return key ? products.filter((product) => product.barcodeKey === key) : [];
+}
+
+/**
+ * Keeps the products, in their order, that match best: by the whole barcode, else by the starts
+ * of words in any order, else by any part of a word or barcode.
+ */
+export function search(products, text) {
+  const words = fold(text).split(' ').filter(Boolean);
+  if (words.length === 0) return products;
+
+  const scanned = withBarcode(products, text);
+  // A short shop code, such as 750, must not hide the products that it also describes.
+  if (scanned[0]?.barcodeKey.length > 5) return scanned;
+
+  const starts = words.map((word) => ` ${word}`);
+  const byStart = products.filter(
+    (product) =>
+      starts.every((start) => product.words.includes(start)) || scanned.includes(product),
+  );
+  if (byStart.length > 0) return byStart;
+
+  // Numbers still match from their start: 750 is not 1750.
+  const parts = words.map((word) => [/^\d/.test(word) ? ` ${word}` : word, barcodeKey(word)]);
+  return products.filter((product) =>
+    parts.every(
+      ([word, code]) =>
+        (code.length > 3 && product.barcodeKey.includes(code)) || product.words.includes(word),
+    ),
+  );
+}
