@@ -115,3 +115,8 @@ export const inviteInput = roleInput
     error: 'A salesman works in one shop. Choose just one',
     path: ['shopIds'],
   });
+
+/** With no name, a restore is only previewed. */
+export const restoreInput = z.object({
+  confirmName: textField('shop name', LIMITS.nameLength).nullish(),
+});

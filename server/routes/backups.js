@@ -1,15 +1,11 @@
 import { Router } from 'express';
-import { z } from 'zod';
-import { textField } from '@corktally/rules/fields';
-import { LIMITS } from '@corktally/rules/limits';
+import { restoreInput } from '@corktally/rules/inputs';
 import { answer } from '../middleware/answer.js';
 import { permit, shopInBody, shopInQuery, shopOfRecord } from '../middleware/permit.js';
 import { accept } from '../middleware/validate.js';
 import { backUpShop, listBackups } from '../services/backups/backups.js';
 import { restoreBackup } from '../services/backups/restore.js';
 import { previewRestore } from '../services/backups/restorePreview.js';
-
-const restoreInput = z.object({ confirmName: textField('shop name', LIMITS.nameLength).nullish() });
 
 export function backupRoutes(deps) {
   const restore = ({ actor, params, input }) =>

@@ -6,15 +6,7 @@ import { succeeds } from './localStore.js';
 const KEY = 'session';
 const NO_SHOPS = [];
 
-export function createAccount({
-  connect,
-  local,
-  clock,
-  cache,
-  catalogue,
-  drafts,
-  clearFiles,
-}) {
+export function createAccount({ connect, local, clock, cache, catalogue, drafts, clearFiles }) {
   // { token, user, openShopId }, and once fetched { memberships, shops, needsCode, cursor }.
   let session;
   let signOutReason = '';

@@ -81,3 +81,17 @@ export function search(products, text) {
     ),
   );
 }
+
+const BRANDS_OFFERED = 6;
+
+/** The shop's brands that start with what was typed; none once it spells one of them. */
+export function brandsLike(products, text) {
+  const start = fold(text);
+  const brands = new Set();
+  for (const { brand, sortKey } of start ? products : []) {
+    if (brand === text) return [];
+    if (brands.size < BRANDS_OFFERED && sortKey.startsWith(start) && fold(brand).startsWith(start))
+      brands.add(brand);
+  }
+  return [...brands];
+}

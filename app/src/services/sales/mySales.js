@@ -13,7 +13,7 @@ export function takingsOf(sales) {
   }));
 }
 
-export function createMySales({ queue, account, clock, cache }, sync) {
+export function createMySales({ queue, account, clock, cache, drafts }, sync) {
   const isMine = (sale) => sale.userId === account.user()?.id;
   const isHere = (sale) => sale.shopId === account.shop()?.id;
   const startOfYesterday = () => subDays(startOfDay(clock.now()), 1).getTime();
@@ -60,6 +60,9 @@ export function createMySales({ queue, account, clock, cache }, sync) {
         if (!ownRefusal(sale)) await queue.updateVoid(sale.id, { seen: true });
       }
     },
+
+    hasUnseenDamage: () => queue.damagedCount() > (drafts.get('damageSeen') ?? 0),
+    markDamageSeen: () => drafts.set('damageSeen', queue.damagedCount()),
 
     /** Drops old settled sales, once the stock saved on this phone includes them. */
     async tidy() {

@@ -112,6 +112,7 @@ export function createSaleQueue(local, changed) {
     get: (id) => sales.get(id),
     /** In the order they were made. */
     all: () => (ordered ??= [...sales.values()].sort((a, b) => a.seq - b.seq || a.at - b.at)),
+    hasProduct: (productId) => idsByProduct.has(productId),
     withProduct: (productId) => [...(idsByProduct.get(productId) ?? [])].map((id) => sales.get(id)),
     damagedCount: () => damagedIds.size,
   };

@@ -10,16 +10,17 @@ export function createShownStock({ catalogue, queue }) {
 
   function onHand(productId) {
     const level = catalogue.level(productId);
+    if (!queue.hasProduct(productId)) return level.onHand;
     const uncounted = ({ at, qtyDelta }) => (at > level.countedAt ? qtyDelta : 0);
     return level.onHand + sumOf(unrecorded(productId, level.version), uncounted);
   }
 
   /** `flagged` is the negative-stock flag, which outlasts a delivery. */
-  function standing({ id, reorderLevel }) {
+  function standing(id) {
     const count = onHand(id);
     return {
       onHand: count,
-      status: stockStatus(count, reorderLevel),
+      status: stockStatus(count, catalogue.product(id)?.reorderLevel),
       flagged: count < 0 || catalogue.level(id).negativeStock,
     };
   }
@@ -28,13 +29,14 @@ export function createShownStock({ catalogue, queue }) {
     onHand,
     standing,
 
-    /** How many of the products on sale are low or out, and which are flagged as negative. */
+    /** How many of the products on sale are low, out or flagged as negative. */
     summary() {
-      const summary = { ok: 0, low: 0, out: 0, flagged: [] };
+      const summary = { all: catalogue.active().length, ok: 0, low: 0, out: 0, flagged: 0 };
       for (const product of catalogue.active()) {
-        const { status, flagged } = standing(product);
+        const { status, flagged } = standing(product.id);
         summary[status] += 1;
-        if (flagged) summary.flagged.push(product.id);
+        if (flagged)
+          Object.assign(summary, { flagged: summary.flagged + 1, flaggedId: product.id });
       }
       return summary;
     },

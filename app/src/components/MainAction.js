@@ -1,0 +1,14 @@
+import ActionButton from './ActionButton.js';
+import Notice from './Notice.js';
+
+const messageOf = (error) => error.message;
+
+/** The button for a `useAction`, with its failure, in the words of `explain`, just above it. */
+export default function MainAction({ action, explain = messageOf, ...props }) {
+  return (
+    <>
+      <Notice text={action.error && explain(action.error)} />
+      <ActionButton busy={action.busy} onPress={action.run} {...props} />
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { useEffect, useRef } from 'react';
+import { useTill } from '../context/TillContext.js';
+import CardList from './CardList.js';
+import { EmptyState } from './States.js';
+
+/** The rows of a `useProductSearch`. `nothing` is what to say when the filter alone leaves none. */
+export default function ProductList({ listing, nothing = 'No products here', listRef, ...props }) {
+  const { sync } = useTill();
+  const ownRef = useRef(null);
+  const list = listRef ?? ownRef;
+  const scrolled = useRef(false);
+
+  useEffect(() => {
+    if (scrolled.current) list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [list, listing.listKey]);
+
+  const empty = listing.query ? (
+    <EmptyState
+      icon="magnify"
+      title="No products match"
+      message="Check the spelling, or try fewer words or another filter."
+    />
+  ) : (
+    <EmptyState
+      icon="bottle-wine-outline"
+      title={nothing}
+      message="Choose another filter to see more."
+    />
+  );
+
+  return (
+    <CardList
+      {...props}
+      ref={list}
+      items={listing.ids}
+      empty={empty}
+      onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y > 0)}
+      onRefresh={() => sync.run().then(listing.relist)}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { createContext, use, useMemo, useReducer } from 'react';
+import { Keyboard } from 'react-native';
+import { Portal } from 'react-native-paper';
+import ConfirmDialog from '../components/ConfirmDialog.js';
+import Toast from '../components/Toast.js';
+
+const PromptContext = createContext(null);
+
+const merge = (state, fields) => ({ ...state, ...fields });
+
+export function PromptProvider({ children }) {
+  const [{ question, news }, show] = useReducer(merge, {});
+
+  const prompts = useMemo(
+    () => ({
+      /** Shows a ConfirmDialog with these props, and resolves to whether it was confirmed. */
+      ask(props) {
+        Keyboard.dismiss();
+        return new Promise((resolve) => show({ question: { props, resolve } }));
+      },
+      /** Says briefly that something worked. */
+      tell: (message) => show({ news: { message, key: Date.now() } }),
+    }),
+    [],
+  );
+
+  function answer(confirmed) {
+    show({ question: undefined });
+    question.resolve(confirmed);
+  }
+
+  return (
+    <PromptContext value={prompts}>
+      {/* A host of our own, so that what is drawn in a sheet can ask questions too. */}
+      <Portal.Host>
+        {children}
+        {question && <ConfirmDialog {...question.props} onAnswer={answer} />}
+      </Portal.Host>
+      {news && (
+        <Toast key={news.key} message={news.message} onDone={() => show({ news: undefined })} />
+      )}
+    </PromptContext>
+  );
+}
+
+export function usePrompts() {
+  const prompts = use(PromptContext);
+  if (!prompts) throw new Error('usePrompts needs a PromptProvider');
+  return prompts;
+}

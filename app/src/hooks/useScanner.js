@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { useTill } from '../context/TillContext.js';
+import { withBarcode } from '../services/catalogue/search.js';
+
+/**
+ * Handles Enter in a search field, which is how keyboard-style scanners end a barcode.
+ * `onFound(product)` may return a problem to show. `showAll()` clears the screen's filters.
+ */
+export function useScanner({ setQuery, onFound, showAll }) {
+  const { catalogue } = useTill();
+  const [notice, setNotice] = useState();
+
+  /** Returns whether the text was a barcode. */
+  function onEnter(text) {
+    const found = withBarcode(catalogue.active(), text);
+    if (found.length === 0 && !/^\s*\d{6,}\s*$/.test(text)) return false;
+
+    showAll();
+    if (found.length > 1) {
+      setNotice({
+        tone: 'pending',
+        text: `${found.length} products have this barcode. Choose one.`,
+        barcode: text,
+      });
+      return true;
+    }
+    setQuery('');
+    const problem =
+      found.length === 1 ? onFound(found[0]) : `No product has the barcode ${text.trim()}`;
+    setNotice(problem && { tone: 'error', text: problem });
+    return true;
+  }
+
+  function onChangeText(text) {
+    // A shared barcode is still in the field, and the next scan must not be added to its end.
+    const scansAgain = notice?.barcode && text.startsWith(notice.barcode) && /\d$/.test(text);
+    setQuery(scansAgain ? text.slice(notice.barcode.length) : text);
+    setNotice(undefined);
+  }
+
+  return { notice, onEnter, onChangeText };
+}

@@ -1,0 +1,41 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { memo } from 'react';
+import { formatMoney } from '@corktally/rules/money';
+import { reportTables } from '@corktally/rules/reportTables';
+import Figures from '../../components/Figures.js';
+import ReportTable from './ReportTable.js';
+import RevenueChart from './RevenueChart.js';
+
+const dayLabel = (date) => format(parseISO(date), 'EEE d MMM');
+
+export default memo(function ReportFigures({ report, sideBySide }) {
+  const tables = reportTables(report, { sideBySide, dayLabel });
+  const named = (label, { currency }) =>
+    report.totals.length > 1 ? `${label}, ${currency}` : label;
+  // One shop's summary reads best as tiles; several need its columns.
+  const tiles = sideBySide
+    ? report.totals.map((total) => [
+        named('Revenue of all shops', total),
+        formatMoney(total.revenue, total),
+      ])
+    : tables.shift().rows;
+
+  return (
+    <>
+      <Figures figures={tiles} />
+      {report.kind === 'monthly' &&
+        report.totals.map((total) => (
+          <RevenueChart
+            key={total.currency}
+            title={named('The month at a glance', total)}
+            total={total}
+            dayLabel={dayLabel}
+          />
+        ))}
+      {tables.map((table) => (
+        <ReportTable key={table.title} table={table} sideBySide={sideBySide} />
+      ))}
+    </>
+  );
+});

@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+import { formatMoney } from '@corktally/rules/money';
+import { saleTotal } from '@corktally/rules/sales';
+import ActionButton from '../../components/ActionButton.js';
+import Line from '../../components/Line.js';
+import Text from '../../components/Text.js';
+import { gap, palette, tones } from '../../constants/theme.js';
+import { useTillValue } from '../../context/TillContext.js';
+import { useVoid } from './useVoid.js';
+import WaitingSalesNotice from './WaitingSalesNotice.js';
+
+/** Keeps Void within reach for its 10 minutes. */
+export default function LastSaleBar() {
+  const { sale } = useTillValue(({ sales }) => ({ sale: sales.last() }));
+  const voiding = useVoid(sale);
+  if (!voiding.timeLeft) return <WaitingSalesNotice style={styles.waiting} />;
+
+  return (
+    <Line style={styles.bar}>
+      <View style={styles.words}>
+        <Text size="small" weight="strong">
+          Last sale {formatMoney(saleTotal(sale.lines), sale)}
+        </Text>
+        <Text size="caption" tone="quiet" figures>
+          {voiding.timeLeft} left to undo it
+        </Text>
+      </View>
+      <ActionButton
+        kind="text"
+        label="Void sale"
+        textColor={tones.error.ink}
+        onPress={voiding.run}
+      />
+    </Line>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    paddingLeft: gap.medium,
+    paddingRight: gap.tiny,
+    paddingVertical: 2,
+    backgroundColor: palette.card,
+    borderTopWidth: 1,
+    borderTopColor: palette.line,
+  },
+  words: { flex: 1 },
+  waiting: { margin: gap.small },
+});

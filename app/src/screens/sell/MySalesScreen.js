@@ -1,0 +1,123 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatMoney } from '@corktally/rules/money';
+import { PAYMENT_NAMES, sumOf } from '@corktally/rules/sales';
+import CardList, { section } from '../../components/CardList.js';
+import Line from '../../components/Line.js';
+import Notice from '../../components/Notice.js';
+import Page from '../../components/Page.js';
+import { EmptyState } from '../../components/States.js';
+import Text from '../../components/Text.js';
+import { gap, palette } from '../../constants/theme.js';
+import { useShop, useTill, useTillValue } from '../../context/TillContext.js';
+import { useAction } from '../../hooks/useAction.js';
+import { succeeds } from '../../services/localStore.js';
+import { takingsOf } from '../../services/sales/mySales.js';
+import { refusalOf } from '../../services/sales/saleStatus.js';
+import { byDay } from '../../utils/dates.js';
+import { plural } from '../../utils/words.js';
+import SaleRow from './SaleRow.js';
+import WaitingSalesNotice from './WaitingSalesNotice.js';
+
+/** Rejections come first, so that opening this screen is enough to have seen them. */
+function sectionsOf(recent, shop, now) {
+  const unrefused = (sales) => sales.filter((sale) => !refusalOf(sale));
+  const here = recent.filter((sale) => sale.shopId === shop?.id);
+  return [
+    ...section('Rejected', recent.filter(refusalOf)),
+    ...section(
+      'In other shops',
+      unrefused(recent).filter((sale) => sale.shopId !== shop?.id),
+    ),
+    ...byDay(here, now).flatMap(([day, sales]) =>
+      section(day, [{ takings: takingsOf(sales) }, ...unrefused(sales)]),
+    ),
+  ];
+}
+
+export default function MySalesScreen() {
+  const { sales, queue, clock, sync } = useTill();
+  const shop = useShop();
+  const recent = useTillValue(sales.recent);
+  const damaged = useTillValue(queue.damagedCount);
+  const { link, message } = useTillValue(sync.status);
+  const retry = useAction(sync.run);
+
+  useEffect(() => {
+    // If this cannot be saved, the header just stays red.
+    succeeds(sales.markSeen(sales.unseenRefusals()));
+    if (damaged > 0) sales.markDamageSeen();
+  }, [sales, recent, damaged]);
+
+  const trouble = {
+    offline: 'Offline. Sales are safe on this phone and send themselves later.',
+    failing: `Not synced. ${message}`,
+  }[link];
+  const header = (
+    <>
+      <Text size="small" tone="quiet">
+        What you sold on this phone. The totals leave out voided and rejected sales.
+      </Text>
+      <Notice
+        tone={link === 'offline' ? 'pending' : 'low'}
+        text={trouble}
+        action={{ label: 'Try again', busy: retry.busy, onPress: retry.run }}
+      />
+      <Notice
+        text={
+          damaged > 0 &&
+          `${plural(damaged, 'sale')} saved on this phone cannot be read, and may not have been sent. Ask a manager to check the drawer and count the stock.`
+        }
+      />
+      <WaitingSalesNotice />
+    </>
+  );
+
+  return (
+    <Page list>
+      <CardList
+        items={sectionsOf(recent, shop, clock.now())}
+        renderRow={(item) =>
+          item.takings ? <Takings takings={item.takings} shop={shop} /> : <SaleRow sale={item} />
+        }
+        header={header}
+        empty={
+          <EmptyState
+            icon="receipt-text-outline"
+            title={shop ? 'No sales recorded' : 'Choose a shop'}
+            message="Your sales of today and yesterday show here, with totals for cashing up."
+          />
+        }
+        onRefresh={sync.run}
+      />
+    </Page>
+  );
+}
+
+function Takings({ takings, shop }) {
+  const lines = takings.map(({ method, total }) => [PAYMENT_NAMES[method], total, 'body']);
+  lines.push(['Total', sumOf(takings, ({ total }) => total), 'figure']);
+  return (
+    <View style={styles.takings}>
+      {lines.map(([label, amount, size]) => (
+        <Line
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label} ${formatMoney(amount, shop)}`}
+        >
+          <Text weight={size === 'body' ? 'regular' : 'strong'} grow>
+            {label}
+          </Text>
+          <Text size={size} weight="bold" figures>
+            {formatMoney(amount, shop)}
+          </Text>
+        </Line>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  takings: { padding: 14, gap: gap.tiny, backgroundColor: palette.tint },
+});

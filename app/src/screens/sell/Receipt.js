@@ -1,0 +1,121 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatMoney } from '@corktally/rules/money';
+import { sizeLabel } from '@corktally/rules/products';
+import { lineTotal, PAYMENT_NAMES, saleTotal } from '@corktally/rules/sales';
+import ActionButton from '../../components/ActionButton.js';
+import Card from '../../components/Card.js';
+import IconTile from '../../components/IconTile.js';
+import ListRow from '../../components/ListRow.js';
+import Notice from '../../components/Notice.js';
+import Page from '../../components/Page.js';
+import Text from '../../components/Text.js';
+import { gap, measure } from '../../constants/theme.js';
+import { useIsOffline, useTillValue } from '../../context/TillContext.js';
+import { useBackButton } from '../../hooks/useBackButton.js';
+import { isPending, refusalOf, statusOf } from '../../services/sales/saleStatus.js';
+import { timeText } from '../../utils/dates.js';
+import { dotted } from '../../utils/words.js';
+import { refusalText } from './SaleRow.js';
+import { useVoid } from './useVoid.js';
+
+// New sale appears under the thumb that tapped Complete sale, and must not take its second tap.
+const DOUBLE_TAP_MS = 500;
+
+const RECORDED = { icon: 'check', tone: 'brand', title: 'Sale recorded' };
+const LOOKS = {
+  pending: RECORDED,
+  synced: RECORDED,
+  voided: { icon: 'undo', tone: 'low', title: 'Sale voided' },
+  rejected: { icon: 'alert-circle-outline', tone: 'error', title: 'Sale rejected' },
+};
+
+function noticeOf(sale, isOffline) {
+  if (refusalOf(sale)) return { text: refusalText(sale) };
+  if (!isPending(sale))
+    return { tone: 'brand', icon: 'cloud-check-outline', text: 'Synced. Stock is up to date.' };
+  const next = isOffline ? ' It sends itself when you are back online.' : '';
+  return { tone: 'pending', icon: 'clock-outline', text: `Pending. Saved on this phone.${next}` };
+}
+
+export default function Receipt({ saleId, onClose }) {
+  const { sale } = useTillValue(({ queue }) => ({ sale: queue.get(saleId) }));
+  const isOffline = useIsOffline();
+  useBackButton(onClose);
+
+  // A receipt left open for days outlasts its sale's place in the queue.
+  useEffect(() => {
+    if (!sale) onClose();
+  }, [sale, onClose]);
+  if (!sale) return null;
+
+  const { icon, tone, title } = LOOKS[statusOf(sale)];
+  const total = formatMoney(saleTotal(sale.lines), sale);
+  return (
+    <View style={styles.receipt}>
+      <Page>
+        <View style={styles.summary}>
+          <IconTile icon={icon} tone={tone} size={64} round />
+          <Text size="title" weight="strong" role="heading" aria-live="polite" style={styles.title}>
+            {title}
+          </Text>
+          <Text size={total.length > 10 ? 'figure' : 'total'} weight="bold">
+            {total}
+          </Text>
+          <Text size="small" tone="quiet">
+            {dotted(PAYMENT_NAMES[sale.paymentMethod], timeText(sale.at))}
+          </Text>
+        </View>
+        <Notice {...noticeOf(sale, isOffline)} />
+        <Card>
+          {sale.lines.map((line) => (
+            <ListRow
+              key={line.productId}
+              title={`${line.qty} × ${line.title}`}
+              detail={sizeLabel(line.sizeMl)}
+              value={formatMoney(lineTotal(line), sale)}
+            />
+          ))}
+        </Card>
+      </Page>
+      <ReceiptButtons sale={sale} onClose={onClose} />
+    </View>
+  );
+}
+
+function ReceiptButtons({ sale, onClose }) {
+  const voiding = useVoid(sale);
+  const [isFresh, setFresh] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setFresh(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <View style={styles.buttons}>
+      {voiding.timeLeft && (
+        <ActionButton
+          kind="caution"
+          label={`Void sale · ${voiding.timeLeft} left`}
+          spokenLabel="Void sale"
+          onPress={voiding.run}
+        />
+      )}
+      <ActionButton label="New sale" onPress={onClose} />
+      {isFresh && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  receipt: { flex: 1, maxWidth: measure.readable },
+  summary: { alignItems: 'center' },
+  title: { marginTop: gap.small },
+  buttons: {
+    gap: gap.small,
+    paddingHorizontal: gap.medium,
+    paddingTop: gap.small,
+    paddingBottom: 12,
+    userSelect: 'none',
+  },
+});

@@ -1,0 +1,109 @@
+import { memo, useEffect, useRef, useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { productLabel, sizeLabel } from '@corktally/rules/products';
+import Line from '../../components/Line.js';
+import NumberField from '../../components/NumberField.js';
+import Text from '../../components/Text.js';
+import { FieldError } from '../../components/TextField.js';
+import { corner, gap, measure, palette } from '../../constants/theme.js';
+import { useTillValue } from '../../context/TillContext.js';
+import { countText, dotted } from '../../utils/words.js';
+import CaseEntry from './CaseEntry.js';
+import DifferenceBadge from './DifferenceBadge.js';
+
+/** One product of a delivery or count. `rows` is the list's `useRowFocus`, if it is in a list. */
+export default memo(function BatchRow({ draft, productId, rows, autoFocus }) {
+  const field = useRef(null);
+  // By product, since the list reuses this row for another after a search.
+  const [casesOf, setCasesOf] = useState(null);
+  const [product, onHand, row] = useTillValue(({ catalogue, stock }) => [
+    catalogue.product(productId),
+    stock.onHand(productId),
+    draft.row(productId),
+  ]);
+  useEffect(() => rows?.register(productId, field.current), [rows, productId]);
+  if (!product) return null;
+
+  const isCount = draft.mode === 'count';
+  const inCases = casesOf === productId;
+  const name = productLabel(product);
+  const { value, error } = draft.read(row);
+  const isEntered = value !== undefined;
+  const stockText = isEntered ? `${countText(onHand)} → ` : `${countText(onHand)} in stock`;
+  const keys = rows && {
+    returnKeyType: 'next',
+    blurOnSubmit: false,
+    onSubmitEditing: () => rows.next(productId),
+    onFocus: () => rows.noteFocus(productId),
+  };
+
+  return (
+    <View style={styles.row}>
+      <Line style={styles.main}>
+        <View style={styles.words}>
+          <Text weight="strong" numberOfLines={2}>
+            {product.title}
+          </Text>
+          <Line style={styles.detail}>
+            <Text size="small" tone="quiet" style={styles.shrink}>
+              {dotted(
+                sizeLabel(product.sizeMl),
+                isCount ? `Expected ${countText(isEntered ? row.expected : onHand)}` : stockText,
+              )}
+              {!isCount && isEntered && (
+                <Text size="small" weight="bold" tone="brand">
+                  {countText(onHand + value)}
+                </Text>
+              )}
+            </Text>
+            {isCount && isEntered && <DifferenceBadge difference={value - row.expected} />}
+          </Line>
+        </View>
+        <Pressable
+          role="button"
+          aria-label={`Cases of ${name}`}
+          aria-expanded={inCases}
+          onPress={() => setCasesOf(inCases ? null : productId)}
+          style={({ pressed }) => [styles.cases, (pressed || inCases) && styles.pressed]}
+        >
+          <Text size="small" weight="strong" tone="brand" maxFontSizeMultiplier={1.2}>
+            Cases
+          </Text>
+        </Pressable>
+        <NumberField
+          ref={field}
+          label={`${isCount ? 'Counted' : 'Received'} ${name}`}
+          value={row?.text ?? ''}
+          invalid={Boolean(error)}
+          autoFocus={autoFocus}
+          onChangeText={(text) => draft.type(productId, text)}
+          {...keys}
+        />
+      </Line>
+      {inCases && (
+        <CaseEntry
+          parts={row?.parts ?? { cases: '', perCase: draft.caseSize(productId), loose: '' }}
+          onChange={(parts) => draft.typeCases(productId, parts)}
+          keys={keys}
+        />
+      )}
+      <FieldError error={error} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { gap: gap.small, paddingHorizontal: 14, paddingVertical: 12 },
+  main: { gap: gap.tiny },
+  words: { flex: 1 },
+  detail: { flexWrap: 'wrap', columnGap: gap.tiny, rowGap: 0 },
+  shrink: { flexShrink: 1 },
+  cases: {
+    minWidth: 52,
+    minHeight: measure.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.field,
+  },
+  pressed: { backgroundColor: palette.tint },
+});
