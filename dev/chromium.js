@@ -1,0 +1,14 @@
+import 'dotenv/config';
+import which from 'which';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
+
+/** Playwright's launch options for the Chromium in CHROMIUM_PATH or on PATH. */
+export function chromiumOptions() {
+  const executablePath =
+    process.env.CHROMIUM_PATH ||
+    NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath)
+    throw new Error('Chromium was not found. Put it on PATH, or set CHROMIUM_PATH.');
+  return { executablePath };
+}
