@@ -8,16 +8,25 @@ import { answer } from '../middleware/answer.js';
 import { permit, shopInBody, shopOfRecord } from '../middleware/permit.js';
 import { accept } from '../middleware/validate.js';
 import { lookUpSales, recordSales, refuseSales } from '../services/sales.js';
-import { voidSale } from '../services/voids.js';
+import { refuseVoid, voidSale } from '../services/voids.js';
 
 const voidInput = z.object({ at: timeField.nullish() });
 const lookupInput = z.object({ ids: listField(idField('sale'), 'sales', LIMITS.salesPerRequest) });
 
 export function saleRoutes(deps) {
-  // The role is checked after the input here, because the 403 carries a result for each sale.
-  function takeSales({ caller, input }) {
-    const service = can(caller.roles[input.shopId], 'sell') ? recordSales : refuseSales;
-    return service(deps, { shopId: input.shopId, userId: caller.userId }, input);
+  const shopOfSale = shopOfRecord(deps, 'sale');
+
+  // Someone who may no longer sell must still learn which of their sales and voids got through.
+  function takeSales({ caller: { roles, userId }, input }) {
+    const service = can(roles[input.shopId], 'sell') ? recordSales : refuseSales;
+    return service(deps, { shopId: input.shopId, userId }, input);
+  }
+
+  async function takeVoid(req) {
+    const { roles, userId } = req.caller;
+    const shopId = await shopOfSale(req);
+    const service = can(roles[shopId], 'sell') ? voidSale : refuseVoid;
+    return service(deps, { shopId, userId }, req.params.id, req.input.at);
   }
 
   return Router()
@@ -28,10 +37,5 @@ export function saleRoutes(deps) {
       accept(lookupInput),
       answer(({ actor, input }) => lookUpSales(deps, actor, input.ids)),
     )
-    .post(
-      '/sales/:id/void',
-      permit('sell', shopOfRecord(deps, 'sale')),
-      accept(voidInput),
-      answer(({ actor, params, input }) => voidSale(deps, actor, params.id, input.at)),
-    );
+    .post('/sales/:id/void', accept(voidInput), answer(takeVoid));
 }

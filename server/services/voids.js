@@ -7,11 +7,13 @@ import { noLaterThan } from './time.js';
 const SALE_COLUMNS = `id, shop_id, user_id, at, payment_method, total, status,
   'synced' AS sync_state, voided_at, void_received_at, void_version`;
 
+const findSale = (db, id) => db.row(`SELECT ${SALE_COLUMNS} FROM sales WHERE id = $1`, [id]);
+
 /** Voids the seller's last sale on its device. `tappedAt` decides, however late it arrives. */
 export function voidSale(deps, actor, saleId, tappedAt) {
   return writeToShop(deps, actor, async (write) => {
     const { tx, shopId, userId, version, now } = write;
-    const sale = await tx.row(`SELECT ${SALE_COLUMNS} FROM sales WHERE id = $1`, [saleId]);
+    const sale = await findSale(tx, saleId);
     if (!sale) throw unknown('sale');
     if (sale.userId !== userId) throw notAllowed('Only the person who made a sale can void it');
     if (sale.status === 'voided') return sale;
@@ -35,6 +37,13 @@ export function voidSale(deps, actor, saleId, tappedAt) {
       [saleId, at, now, version],
     );
   });
+}
+
+/** The 403 for someone who may not sell here. Only a repeat of their own void succeeds. */
+export async function refuseVoid({ db }, { userId }, saleId) {
+  const sale = await findSale(db, saleId);
+  if (sale?.userId === userId && sale.status === 'voided') return sale;
+  throw notAllowed();
 }
 
 function hasLaterSale(tx, saleId) {

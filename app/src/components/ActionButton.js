@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Button } from 'react-native-paper';
 import { corner, gap, measure, palette, tones, typeScale } from '../constants/theme.js';
+import Icon from './Icon.js';
 
 const KINDS = {
   main: { mode: 'contained' },
@@ -14,6 +15,7 @@ export default function ActionButton({
   kind = 'main',
   label,
   spokenLabel = label,
+  icon,
   busy,
   onPress,
   style,
@@ -23,13 +25,14 @@ export default function ActionButton({
     <Button
       {...KINDS[kind]}
       {...props}
+      icon={icon && (({ color }) => <Icon name={icon} color={color} />)}
       loading={busy}
       onPress={() => onPress()}
       accessibilityLabel={spokenLabel}
       maxFontSizeMultiplier={1.3}
       style={[styles.button, style]}
       contentStyle={kind === 'main' || kind === 'danger' ? styles.tall : styles.content}
-      labelStyle={[styles.label, kind !== 'text' && !props.icon && !busy && styles.snug]}
+      labelStyle={[styles.label, kind !== 'text' && !icon && !busy && styles.snug]}
     >
       {label}
     </Button>

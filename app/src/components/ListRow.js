@@ -16,6 +16,7 @@ export default function ListRow({
   title,
   value,
   valueTone,
+  valueSize,
   detail,
   detailTone = 'quiet',
   badge,
@@ -34,7 +35,7 @@ export default function ListRow({
             {title}
           </Text>
           {value !== undefined && (
-            <Text weight="strong" tone={valueTone} figures>
+            <Text weight="strong" size={valueSize} tone={valueTone} figures>
               {value}
             </Text>
           )}

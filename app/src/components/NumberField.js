@@ -1,6 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 import { corner, faces, measure, palette, tones, typeScale } from '../constants/theme.js';
+
+const inBrowser = Platform.OS === 'web';
 
 /** A small box for a whole number. On iOS, `returnKeyType` adds its key above the number pad. */
 export default function NumberField({ label, invalid, onFocus, style, ...props }) {
@@ -12,10 +14,12 @@ export default function NumberField({ label, invalid, onFocus, style, ...props }
       inputMode="numeric"
       returnKeyType="done"
       autoComplete="off"
-      selectTextOnFocus
+      selectTextOnFocus={!inBrowser}
       maxFontSizeMultiplier={1.2}
       {...props}
-      onFocus={() => {
+      onFocus={(event) => {
+        // The browser's selectTextOnFocus acts a moment late, and a quick first digit is lost.
+        if (inBrowser) event.target.select();
         setFocused(true);
         onFocus?.();
       }}

@@ -1,10 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatMoney } from '@corktally/rules/money';
 import { sizeLabel } from '@corktally/rules/products';
 import { lineTotal, PAYMENT_NAMES, saleTotal } from '@corktally/rules/sales';
 import ActionButton from '../../components/ActionButton.js';
 import Card from '../../components/Card.js';
+import DoubleTapGuard from '../../components/DoubleTapGuard.js';
 import IconTile from '../../components/IconTile.js';
 import ListRow from '../../components/ListRow.js';
 import Notice from '../../components/Notice.js';
@@ -18,9 +19,6 @@ import { timeText } from '../../utils/dates.js';
 import { dotted } from '../../utils/words.js';
 import { refusalText } from './SaleRow.js';
 import { useVoid } from './useVoid.js';
-
-// New sale appears under the thumb that tapped Complete sale, and must not take its second tap.
-const DOUBLE_TAP_MS = 500;
 
 const RECORDED = { icon: 'check', tone: 'brand', title: 'Sale recorded' };
 const LOOKS = {
@@ -85,12 +83,6 @@ export default function Receipt({ saleId, onClose }) {
 
 function ReceiptButtons({ sale, onClose }) {
   const voiding = useVoid(sale);
-  const [isFresh, setFresh] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setFresh(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
   return (
     <View style={styles.buttons}>
       {voiding.timeLeft && (
@@ -102,7 +94,7 @@ function ReceiptButtons({ sale, onClose }) {
         />
       )}
       <ActionButton label="New sale" onPress={onClose} />
-      {isFresh && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      <DoubleTapGuard />
     </View>
   );
 }
@@ -116,6 +108,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: gap.medium,
     paddingTop: gap.small,
     paddingBottom: 12,
-    userSelect: 'none',
   },
 });

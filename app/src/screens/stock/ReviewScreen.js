@@ -1,6 +1,7 @@
 import { formatMoney } from '@corktally/rules/money';
 import { sumOf, unitCount } from '@corktally/rules/sales';
 import CardList, { section } from '../../components/CardList.js';
+import DoubleTapGuard from '../../components/DoubleTapGuard.js';
 import Figures from '../../components/Figures.js';
 import MainAction from '../../components/MainAction.js';
 import Notice from '../../components/Notice.js';
@@ -16,20 +17,16 @@ import { BATCH_NAMES, useBatchDraft, useConfirmBatch } from './useBatch.js';
 
 const differs = (row) => row.qty !== row.expected;
 
+const costOf = (row) => row.qty * (row.product.costPrice ?? 0);
+
 const MODES = {
   receive: {
     Row: DeliveredRow,
     noteLabel: 'Supplier note (optional)',
     figures: (rows, shop) => [
+      ['Total at cost', formatMoney(sumOf(rows, costOf), shop)],
       ['Products', countText(rows.length)],
       ['Units', countText(unitCount(rows))],
-      [
-        'At cost',
-        formatMoney(
-          sumOf(rows, (row) => row.qty * (row.product.costPrice ?? 0)),
-          shop,
-        ),
-      ],
     ],
     sections: (rows) => ({
       'Counted since you typed them': rows.filter((row) => row.countedSince),
@@ -89,6 +86,7 @@ export default function ReviewScreen({ navigation, route }) {
         text={rows.length > 0 && !confirm.error && preview.error && stockFailure(preview.error)}
       />
       <MainAction label={`Confirm ${name}`} action={confirm} explain={stockFailure} />
+      <DoubleTapGuard />
     </>
   );
 

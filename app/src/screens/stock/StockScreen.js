@@ -103,6 +103,7 @@ const StockRow = memo(function StockRow({ id }) {
       product={product}
       detail={`Reorder level ${countText(product.reorderLevel)}`}
       value={countText(onHand)}
+      valueSize="title"
       badge={
         flagged ? <Badge tone="error" label="Negative stock" /> : <StockBadge status={status} />
       }

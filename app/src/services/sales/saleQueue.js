@@ -72,14 +72,18 @@ export function createSaleQueue(local, changed) {
     try {
       await local.saveMany(merged().map((sale) => [saleKey(sale.id), packSale(sale)]));
     } catch (error) {
-      // Storage that is full of sales could never drain if marking one as sent needed room.
-      const sent = merged()
-        .slice(0, -1)
-        .filter((sale) => sale.syncState === 'synced' && !sale.void);
-      if (error instanceof StorageFullError) await forget(sent);
+      if (error instanceof StorageFullError) await keepOnlyInMemory(merged().slice(0, -1));
       throw error;
     }
     merged().forEach(hold);
+    announce();
+  }
+
+  /** Storage that is full of sales could never drain if marking them as sent needed room. */
+  async function keepOnlyInMemory(candidates) {
+    const sent = candidates.filter((sale) => sale.syncState === 'synced' && !sale.void);
+    await local.remove(sent.map((sale) => saleKey(sale.id)));
+    sent.forEach(hold);
     announce();
   }
 

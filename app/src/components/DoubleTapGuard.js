@@ -1,0 +1,16 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+const DOUBLE_TAP_MS = 500;
+
+/** Briefly covers the buttons beside it, which have appeared under a thumb that may tap again. */
+export default function DoubleTapGuard() {
+  const [isFresh, setFresh] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setFresh(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isFresh && <View collapsable={false} style={[StyleSheet.absoluteFill, styles.guard]} />;
+}
+
+const styles = StyleSheet.create({ guard: { userSelect: 'none' } });
