@@ -1,6 +1,9 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTill } from '../context/TillContext.js';
 import { withBarcode } from '../services/catalogue/search.js';
+
+// Some scanners end a barcode with two Enters.
+const SECOND_ENTER_MS = 1000;
 
 /**
  * Handles Enter in a search field, which is how keyboard-style scanners end a barcode.
@@ -9,12 +12,15 @@ import { withBarcode } from '../services/catalogue/search.js';
 export function useScanner({ setQuery, onFound, showAll }) {
   const { catalogue } = useTill();
   const [notice, setNotice] = useState();
+  const scannedAt = useRef(-Infinity);
 
   /** Returns whether the text was a barcode. */
   function onEnter(text) {
+    if (!text) return performance.now() - scannedAt.current < SECOND_ENTER_MS;
     const found = withBarcode(catalogue.active(), text);
     if (found.length === 0 && !/^\s*\d{6,}\s*$/.test(text)) return false;
 
+    scannedAt.current = performance.now();
     showAll();
     if (found.length > 1) {
       setNotice({

@@ -8,7 +8,7 @@ import { useTillValue } from '../context/TillContext.js';
 import { countText, dotted } from '../utils/words.js';
 
 /** `[label, tone, icon]`. With no icon, a spinner shows that the phone is sending. */
-function statusOf({ sync, sales, queue }) {
+function statusOf({ account, catalogue, queue, sales, sync }) {
   const { link } = sync.status();
   const pending = sales.pendingCount() > 0 && `${countText(sales.pendingCount())} pending`;
   const rejected = sales.unseenRefusals().length;
@@ -18,7 +18,8 @@ function statusOf({ sync, sales, queue }) {
     return [`${countText(queue.damagedCount())} damaged`, 'error', 'alert-circle-outline'];
   if (link === 'offline') return [dotted('Offline', pending), 'pending', 'cloud-off-outline'];
   if (link === 'failing') return [pending || 'Not synced', 'low', 'cloud-alert-outline'];
-  if (pending || link === 'connecting') return [pending || 'Syncing', 'pending'];
+  const isFetching = link === 'connecting' || (account.shop() && !catalogue.isLoaded());
+  if (pending || isFetching) return [pending || 'Syncing', 'pending'];
   return ['Synced', 'brand', 'cloud-check-outline'];
 }
 
