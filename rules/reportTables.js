@@ -1,6 +1,5 @@
 /** Lays a report out as tables of text, for the PDF and for the screen. */
 import { formatMoney } from './money.js';
-import { productLabel } from './products.js';
 import { nameKey } from './reports.js';
 import { PAYMENT_METHODS, PAYMENT_NAMES } from './sales.js';
 
@@ -24,7 +23,7 @@ const MEASURES = { units: 'count', revenue: 'money' };
  * Returns `[{ title, head, rows, foot }]`, where `head`, `foot` and each row are arrays of text.
  * With `sideBySide`, each shop has a column and each currency a total column.
  */
-export function reportTables(report, { sideBySide, locale, dayLabel }) {
+export function reportTables(report, { sideBySide, locale, dayLabel, productLabel }) {
   const totalName = (total) => (report.totals.length > 1 ? `Total ${total.currency}` : 'Total');
   const totals = report.totals.map((total) => ({ ...total, name: totalName(total) }));
   const columns = sideBySide ? [...report.shops, ...totals] : report.shops;

@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { corner, gap } from '../constants/theme.js';
 import ActionButton from './ActionButton.js';
+import DoubleTapGuard from './DoubleTapGuard.js';
 import Text from './Text.js';
 
 /** A question with `confirm` and `cancel` buttons; without `cancel`, a message to acknowledge. */
@@ -39,6 +40,7 @@ export default function ConfirmDialog({
               onPress={() => onAnswer(true)}
             />
             {cancel && <ActionButton kind="text" label={cancel} onPress={() => onAnswer(false)} />}
+            <DoubleTapGuard />
           </View>
         </View>
       </Dialog>

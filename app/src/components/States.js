@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { gap } from '../constants/theme.js';
+import { useIsShort } from '../hooks/useRoom.js';
 import { isOffline } from '../services/BackendError.js';
 import ActionButton from './ActionButton.js';
 import IconTile from './IconTile.js';
@@ -14,7 +15,7 @@ export function EmptyState({ icon, tone, title, message, action }) {
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
     >
-      <IconTile icon={icon} tone={tone} size={88} round />
+      <IconTile icon={icon} tone={tone} size={useIsShort() ? 48 : 88} round />
       <View style={styles.words}>
         <Text size="title" weight="strong" centred>
           {title}
@@ -68,7 +69,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: gap.medium,
-    padding: gap.large,
+    padding: gap.medium,
   },
   words: { width: '100%', maxWidth: 340, gap: gap.small },
 });

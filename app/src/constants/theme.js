@@ -5,7 +5,7 @@ import { MD3LightTheme } from 'react-native-paper';
 export const palette = {
   brand: '#0F5C4A',
   tint: '#E3F1EC',
-  picked: '#F1F8F5',
+  picked: '#ECF6F1',
   page: '#F6F7F5',
   card: '#FFFFFF',
   line: '#E2E6E3',

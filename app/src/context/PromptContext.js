@@ -1,5 +1,5 @@
 import { createContext, use, useMemo, useReducer } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import ConfirmDialog from '../components/ConfirmDialog.js';
 import Toast from '../components/Toast.js';
@@ -24,6 +24,12 @@ export function PromptProvider({ children }) {
     [],
   );
 
+  // The next touch ends a toast, before it can be taken for news of that touch.
+  function dismissNews() {
+    if (news) show({ news: undefined });
+    return false;
+  }
+
   function answer(confirmed) {
     show({ question: undefined });
     question.resolve(confirmed);
@@ -33,12 +39,12 @@ export function PromptProvider({ children }) {
     <PromptContext value={prompts}>
       {/* A host of our own, so that what is drawn in a sheet can ask questions too. */}
       <Portal.Host>
-        {children}
+        <View style={styles.fill} onStartShouldSetResponderCapture={dismissNews}>
+          {children}
+        </View>
         {question && <ConfirmDialog {...question.props} onAnswer={answer} />}
       </Portal.Host>
-      {news && (
-        <Toast key={news.key} message={news.message} onDone={() => show({ news: undefined })} />
-      )}
+      {news && <Toast key={news.key} message={news.message} onDone={dismissNews} />}
     </PromptContext>
   );
 }
@@ -48,3 +54,5 @@ export function usePrompts() {
   if (!prompts) throw new Error('usePrompts needs a PromptProvider');
   return prompts;
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

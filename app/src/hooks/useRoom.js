@@ -6,6 +6,8 @@ const CRAMPED_HEIGHT = 480;
 
 export const useIsWide = () => useWindowDimensions().width >= measure.wide;
 
+export const useIsShort = () => useWindowDimensions().height < 700;
+
 /** Whether a small phone or large text leaves no width for decoration. */
 export function useIsNarrow() {
   const { width, fontScale } = useWindowDimensions();

@@ -45,7 +45,12 @@ export default function ShopHeader({ navigation }) {
       >
         <View>
           <Line style={styles.name}>
-            <Text size="title" weight="bold" numberOfLines={1} style={styles.shrink}>
+            <Text
+              size={name.length > 12 ? 'body' : 'title'}
+              weight="bold"
+              numberOfLines={1}
+              style={styles.shrink}
+            >
               {name}
             </Text>
             <Icon name="chevron-down" />

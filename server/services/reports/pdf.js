@@ -2,6 +2,7 @@ import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import { setImmediate as otherWork } from 'node:timers/promises';
 import PDFDocument from 'pdfkit';
+import { productLabel } from '@corktally/rules/products';
 import { reportTables } from '@corktally/rules/reportTables';
 
 const { resolve } = createRequire(import.meta.url);
@@ -48,7 +49,8 @@ export async function drawReport(report, { sideBySide, madeAt }) {
   doc.font(REGULAR).fontSize(13).fillColor(INK.text).text(subject);
   doc.fontSize(9).fillColor(INK.quiet).text(`Made ${made} (${timezone})`);
 
-  for (const table of reportTables(report, { sideBySide, locale: LOCALE, dayLabel })) {
+  const tables = reportTables(report, { sideBySide, locale: LOCALE, dayLabel, productLabel });
+  for (const table of tables) {
     for (let start = 1; start < table.head.length; start += FIGURES_ACROSS) {
       await drawTable(doc, table, (cells) => [
         cells[0],

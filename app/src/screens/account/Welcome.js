@@ -1,14 +1,15 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import Mark from '../../components/Mark.js';
 import Text from '../../components/Text.js';
 import { gap } from '../../constants/theme.js';
+import { useIsShort } from '../../hooks/useRoom.js';
 
 /** The top of a screen that has no header. */
 export default function Welcome({ title, message }) {
-  const isTall = useWindowDimensions().height > 700;
+  const isShort = useIsShort();
   return (
-    <View style={[styles.welcome, isTall && styles.roomy]}>
+    <View style={[styles.welcome, !isShort && styles.roomy]}>
       <Mark />
       <Text size={title.length > 12 ? 'figure' : 'heading'} weight="bold" role="heading">
         {title}

@@ -6,6 +6,7 @@ import Line from '../../components/Line.js';
 import RoundButton from '../../components/RoundButton.js';
 import Segments from '../../components/Segments.js';
 import { gap } from '../../constants/theme.js';
+import { useIsNarrow } from '../../hooks/useRoom.js';
 import { isoDate } from '../../utils/dates.js';
 import DateButton from './DateButton.js';
 
@@ -18,8 +19,10 @@ const KINDS = [
 export default function PeriodPicker({ kind, date, today, onKind, onDate }) {
   const unit = kind === 'daily' ? 'day' : 'month';
   const isLatest = unit === 'day' ? date >= today : date.slice(0, 7) >= today.slice(0, 7);
-  const dayPattern = date === today ? "'Today,' d MMM" : 'EEE d MMM yyyy';
-  const label = format(parseISO(date), unit === 'day' ? dayPattern : 'MMMM yyyy');
+  const otherDayPattern = date.slice(0, 4) === today.slice(0, 4) ? 'EEE d MMM' : 'd MMM yyyy';
+  const dayPattern = date === today ? "'Today,' d MMM" : otherDayPattern;
+  const monthPattern = useIsNarrow() ? 'MMM yyyy' : 'MMMM yyyy';
+  const label = format(parseISO(date), unit === 'day' ? dayPattern : monthPattern);
   const step = (by) => () => onDate(isoDate(add(parseISO(date), { [`${unit}s`]: by })));
 
   return (

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { sumOf } from '@corktally/rules/sales';
 import ActionButton from '../../components/ActionButton.js';
 import Card from '../../components/Card.js';
 import Text from '../../components/Text.js';
@@ -8,8 +9,8 @@ import { countText } from '../../utils/words.js';
 
 const FIRST_ROWS = 10;
 const MORE_ROWS = 50;
-const LEAST_LABEL_WIDTH = 112;
-const DIGIT_WIDTH = 9.2;
+const LEAST_LABEL_WIDTH = 108;
+const DIGIT_WIDTH = 9;
 
 /** A table from `reportTables`. The labels stay put while figures that do not fit scroll. */
 export default function ReportTable({ table, sideBySide }) {
@@ -18,42 +19,30 @@ export default function ReportTable({ table, sideBySide }) {
   const [shown, setShown] = useState(FIRST_ROWS);
 
   const body = [...rows.slice(0, shown), ...(foot ? [foot] : [])];
-  const lines = [head, ...body];
   const scale = Math.min(fontScale, 2);
-  const columnWidths = head.slice(1).map((_, i) => {
-    const longest = Math.max(sideBySide ? 8 : 6, ...body.map((cells) => cells[i + 1].length));
-    return Math.ceil(longest * DIGIT_WIDTH * scale) + 20;
+  const widths = head.slice(1).map((_, i) => {
+    const longest = Math.max(
+      sideBySide ? 8 : 4,
+      ...body.map((cells) => cells[i + 1].length),
+      sideBySide ? 0 : head[i + 1].length,
+    );
+    return Math.ceil(longest * DIGIT_WIDTH * scale) + 18;
   });
-  const room =
-    Math.min(width, measure.readable) -
-    2 * gap.medium -
-    columnWidths.reduce((sum, each) => sum + each);
-  const overflows = room < LEAST_LABEL_WIDTH;
+  const overflows =
+    Math.min(width, measure.readable) - 2 * gap.medium - sumOf(widths, Number) < LEAST_LABEL_WIDTH;
 
   const column = (index, style) => (
     <View key={index} style={style}>
-      {lines.map((cells, i) => (
-        <View
+      {[head, ...body].map((cells, i) => (
+        <Cell
           key={i}
-          style={[
-            styles.cell,
-            { height: measure.touch * scale },
-            i > 0 && styles.ruled,
-            index === 0 ? styles.label : styles.figure,
-          ]}
-        >
-          <Text
-            size="small"
-            weight={cells === foot || cells === head ? 'strong' : 'regular'}
-            tone={cells === head ? 'quiet' : 'plain'}
-            figures={index > 0}
-            numberOfLines={2}
-            style={index > 0 && styles.right}
-            accessibilityHint={index > 0 && i > 0 ? `${cells[0]}, ${head[index]}` : undefined}
-          >
-            {cells[index]}
-          </Text>
-        </View>
+          text={cells[index]}
+          // Rows have set heights, since each column is laid out on its own.
+          height={(cells[0].includes('\n') ? 64 : 44) * scale}
+          isHead={cells === head}
+          isFoot={cells === foot}
+          figureOf={index > 0 ? `${cells[0]}, ${head[index]}` : undefined}
+        />
       ))}
     </View>
   );
@@ -68,7 +57,7 @@ export default function ReportTable({ table, sideBySide }) {
           tabIndex={overflows ? 0 : undefined}
           style={overflows ? undefined : styles.fixed}
         >
-          {columnWidths.map((each, i) => column(i + 1, { width: each }))}
+          {widths.map((each, i) => column(i + 1, { width: each }))}
         </ScrollView>
       </View>
       {rows.length > shown && (
@@ -82,10 +71,42 @@ export default function ReportTable({ table, sideBySide }) {
   );
 }
 
+/** A second line of `text`, such as a size, is drawn small and is never cut off. */
+function Cell({ text, height, isHead, isFoot, figureOf }) {
+  const [main, detail] = text.split('\n');
+  return (
+    <View
+      style={[
+        styles.cell,
+        { height },
+        !isHead && styles.ruled,
+        figureOf ? styles.figure : styles.label,
+      ]}
+    >
+      <Text
+        size="small"
+        weight={isHead || isFoot ? 'strong' : 'regular'}
+        tone={isHead ? 'quiet' : 'plain'}
+        figures={Boolean(figureOf)}
+        numberOfLines={2}
+        accessibilityHint={figureOf}
+        style={figureOf && styles.right}
+      >
+        {main}
+      </Text>
+      {Boolean(detail) && (
+        <Text size="caption" tone="quiet">
+          {detail}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   table: { flexDirection: 'row' },
   wideLabels: { flex: 1 },
-  narrowLabels: { width: LEAST_LABEL_WIDTH, borderRightWidth: 1, borderRightColor: palette.line },
+  narrowLabels: { width: '40%', borderRightWidth: 1, borderRightColor: palette.line },
   fixed: { flexGrow: 0, flexShrink: 0 },
   cell: { justifyContent: 'center' },
   ruled: { borderTopWidth: 1, borderTopColor: palette.line },

@@ -50,7 +50,7 @@ export default function MySalesScreen() {
   }, [sales, recent, damaged]);
 
   const trouble = {
-    offline: 'Offline. Sales are safe on this phone and send themselves later.',
+    offline: 'Offline. Sales are safe on this phone.',
     failing: `Not synced. ${message}`,
   }[link];
   const header = (

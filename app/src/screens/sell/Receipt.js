@@ -14,6 +14,7 @@ import Text from '../../components/Text.js';
 import { gap, measure } from '../../constants/theme.js';
 import { useIsOffline, useTillValue } from '../../context/TillContext.js';
 import { useBackButton } from '../../hooks/useBackButton.js';
+import { useIsShort } from '../../hooks/useRoom.js';
 import { isPending, refusalOf, statusOf } from '../../services/sales/saleStatus.js';
 import { timeText } from '../../utils/dates.js';
 import { dotted } from '../../utils/words.js';
@@ -39,6 +40,7 @@ function noticeOf(sale, isOffline) {
 export default function Receipt({ saleId, onClose }) {
   const { sale } = useTillValue(({ queue }) => ({ sale: queue.get(saleId) }));
   const isOffline = useIsOffline();
+  const isShort = useIsShort();
   useBackButton(onClose);
 
   // A receipt left open for days outlasts its sale's place in the queue.
@@ -53,7 +55,7 @@ export default function Receipt({ saleId, onClose }) {
     <View style={styles.receipt}>
       <Page>
         <View style={styles.summary}>
-          <IconTile icon={icon} tone={tone} size={64} round />
+          {!isShort && <IconTile icon={icon} tone={tone} size={64} round />}
           <Text size="title" weight="strong" role="heading" aria-live="polite" style={styles.title}>
             {title}
           </Text>

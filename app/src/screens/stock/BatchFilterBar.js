@@ -33,7 +33,7 @@ export default function BatchFilterBar({ draft, view, onChange, children }) {
       {draft.mode === 'count' && (
         <View style={styles.progress}>
           <Text size="small" tone="quiet">
-            {countText(tally.entered)} of {countText(total)} counted. Blank rows do not change.
+            {countText(tally.entered)} of {countText(total)} counted. Blanks are skipped.
           </Text>
           <View style={styles.track}>
             <View style={[styles.done, { width: `${(100 * tally.entered) / (total || 1)}%` }]} />

@@ -51,7 +51,7 @@ export default function BatchScreen({ navigation, route }) {
   });
 
   const saving = useTillValue(() =>
-    drafts.isFailing() ? 'draft not saved: phone is full' : 'draft saved on this phone',
+    drafts.isFailing() ? 'phone full, draft not saved' : 'draft saved',
   );
   useHeader(TITLES[mode], dotted(useShop().name, saving));
   useLayoutEffect(

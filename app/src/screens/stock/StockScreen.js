@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import ActionButton from '../../components/ActionButton.js';
 import Badge, { StockBadge } from '../../components/Badge.js';
 import Chips from '../../components/Chips.js';
@@ -105,7 +105,10 @@ const StockRow = memo(function StockRow({ id }) {
       value={countText(onHand)}
       valueSize="title"
       badge={
-        flagged ? <Badge tone="error" label="Negative stock" /> : <StockBadge status={status} />
+        <View style={styles.badges}>
+          <StockBadge status={status} />
+          {flagged && <Badge tone="error" label="Negative stock" />}
+        </View>
       }
       onPress={() => navigation.navigate('History', { productId: id })}
     />
@@ -114,6 +117,7 @@ const StockRow = memo(function StockRow({ id }) {
 
 const styles = StyleSheet.create({
   actions: { marginBottom: 6 },
+  badges: { alignItems: 'flex-end', gap: 2 },
   half: { flex: 1 },
   flag: { marginHorizontal: gap.medium, marginVertical: gap.small },
 });
