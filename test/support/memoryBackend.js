@@ -111,7 +111,9 @@ export function createMemoryBackend() {
     return {
       signOut: () => sessions.delete(token) && {},
       fetchAccount(since) {
-        const mine = [...shops.values()].filter((shop) => roleIn(shop.id));
+        const mine = [...shops.values()]
+          .filter((shop) => roleIn(shop.id))
+          .map((shop) => ({ ...shop, today: clock.iso().slice(0, 10) }));
         const memberships = mine.map(({ id }) => ({
           id,
           userId: user.id,
