@@ -48,8 +48,12 @@ export async function refuseVoid({ db }, { userId }, saleId) {
 
 function hasLaterSale(tx, saleId) {
   return tx.row(
-    `SELECT FROM sales sale JOIN sales later USING (device_id, shop_id, user_id)
-     WHERE sale.id = $1 AND later.seq > sale.seq LIMIT 1`,
+    `SELECT FROM sales sale CROSS JOIN LATERAL (
+       SELECT FROM sales
+       WHERE device_id = sale.device_id AND seq > sale.seq
+         AND shop_id = sale.shop_id AND user_id = sale.user_id
+       ORDER BY seq LIMIT 1
+     ) later WHERE sale.id = $1`,
     [saleId],
   );
 }
