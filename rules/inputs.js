@@ -119,4 +119,9 @@ export const inviteInput = roleInput
 /** With no name, a restore is only previewed. */
 export const restoreInput = z.object({
   confirmName: textField('shop name', LIMITS.nameLength).nullish(),
+  previewedSaleCount: wholeField(
+    'number of sales previewed',
+    0,
+    Number.MAX_SAFE_INTEGER,
+  ).optional(),
 });

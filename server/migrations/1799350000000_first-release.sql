@@ -161,6 +161,7 @@ CREATE TABLE stock_batches (
   note note_text,
   -- Tells a repeat of this batch from an edited one sent under its id.
   fingerprint bytea NOT NULL,
+  version bigint NOT NULL,
   FOREIGN KEY (user_id, shop_id) REFERENCES memberships (user_id, shop_id)
 );
 CREATE INDEX ON stock_batches (shop_id);

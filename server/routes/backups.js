@@ -10,7 +10,7 @@ import { previewRestore } from '../services/backups/restorePreview.js';
 export function backupRoutes(deps) {
   const restore = ({ actor, params, input }) =>
     input.confirmName
-      ? restoreBackup(deps, actor, params.id, input.confirmName)
+      ? restoreBackup(deps, actor, params.id, input)
       : previewRestore(deps, params.id);
 
   return Router()

@@ -158,3 +158,16 @@ test('blank means untouched, zero is a count, and cases need their size', async 
   draft.typeCases(product.id, { cases: '2', perCase: '', loose: '3' });
   assert.equal(draft.rows()[0].error, 'Enter how many are in a case');
 });
+
+test('an edit made while Confirm is in flight stays in the draft', async () => {
+  const { shop, product, phone } = await managedShop(0);
+  const draft = phone.type('receive', product, 24);
+  phone.network = (url, init) => {
+    if (url.endsWith('/batches')) draft.type(product.id, '30');
+    return fetch(url, init);
+  };
+
+  assertHas(await draft.confirm(), { outcome: 'edited', remaining: 1 });
+  assert.equal(await shop.onHand(product), 24);
+  assert.equal(draft.rows()[0].qty, 6);
+});

@@ -211,6 +211,31 @@ test('Hidden cost: in no reply to a salesman, and nowhere in their phone’s sto
   }
 });
 
+/** Promotes the seller, and lets the phone fetch the new role but not the catalogue. */
+async function promoteWithPartialSync({ shop, seller, phone }) {
+  await shop.owner.api.setRole(seller.membershipId, 'manager');
+  phone.network = (url, init) => (url.includes('/me') ? fetch(url, init) : noSignal());
+  await phone.sync();
+  await phone.restart();
+}
+
+test('the cache stays usable offline after a promotion', async () => {
+  const { product, phone, shop, seller } = await offlineTill(12);
+  await promoteWithPartialSync({ shop, seller, phone });
+
+  assert.equal(phone.onHand(product), 12);
+});
+
+test('the first full sync after a promotion caches the costs', async () => {
+  const { product, phone, shop, seller } = await offlineTill(12);
+  await promoteWithPartialSync({ shop, seller, phone });
+
+  await phone.reconnect();
+  await phone.restart();
+
+  assert.equal(phone.till.catalogue.product(product.id).costPrice, 600);
+});
+
 test('two browser tabs on one storage lose no sale or void', async () => {
   const { shop, product, phone } = await offlineTill(12);
   const first = await phone.sell(product, 1);

@@ -50,6 +50,7 @@ test('20,000 products and 3,000 pending sales fit, and each sale is one small wr
     phone.fillCart(products[i + 1], 1);
     phone.fillCart(products[i + 2], 1);
     await phone.sell(products[i], 1);
+    backend.clock.advance(1000);
   }
   assert.equal(sizes.length, 3000);
   assert.ok(Math.max(...sizes) < 600);

@@ -5,9 +5,9 @@ import { test } from 'node:test';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { runJobs } from '../../server/jobs/schedule.js';
 import { assertHas } from '../support/assertHas.js';
-import { DAY, HOUR } from '../support/clock.js';
+import { DAY, HOUR, MINUTE } from '../support/clock.js';
 import { assertLedgerHolds } from '../support/ledgerChecks.js';
-import { newPhone, noSignal } from '../support/phone.js';
+import { losesReplies, newPhone, noSignal } from '../support/phone.js';
 import { newShop, shopWith } from '../support/shop.js';
 import { useServer } from '../support/useServer.js';
 
@@ -122,6 +122,79 @@ test('a snapshot taken while tills are selling is consistent', async () => {
   assert.equal(await shop.onHand(product), 12 - (await shop.report()).units);
 });
 
+async function voidSaleAfterBackup() {
+  const { shop, product } = await shopWith(server, 12);
+  const { api } = shop.owner;
+  const sale = await shop.sell(product, 3);
+  const backup = await api.backUp(shop.id);
+  await api.sendVoid(sale.id);
+  return { shop, product, api, backup };
+}
+
+test('the preview counts voids made after the snapshot', async () => {
+  const { api, backup } = await voidSaleAfterBackup();
+
+  assertHas(await api.restore(backup.id), { laterSales: [], laterVoids: 1 });
+});
+
+test('a restore reverts a void made after the snapshot', async () => {
+  const { shop, product, api, backup } = await voidSaleAfterBackup();
+
+  await api.restore(backup.id, 'North');
+
+  assert.equal(await shop.onHand(product), 9);
+  assert.equal((await shop.report()).revenue, 3000);
+});
+
+test('a restore is refused if it would remove more sales than were previewed', async () => {
+  const { shop, product, api, backup } = await backedUpShop();
+  const { laterSales } = await api.restore(backup.id);
+  await shop.sell(product, 1);
+
+  await assert.rejects(api.restore(backup.id, 'North', laterSales.length), { code: 'more_sales' });
+  assert.equal(await shop.onHand(product), 9);
+});
+
+test('restoring snapshots in any order reproduces each one’s movements', async () => {
+  const { shop, product, api } = await backedUpShop();
+  const fetchMovements = async () => (await api.fetchMovements(product.id)).movements;
+  const sendLateSale = () => shop.sell(product, 1, { at: server.clock.iso(-MINUTE) });
+  const takeSnapshot = async () => ({
+    backup: await api.backUp(shop.id),
+    movements: await fetchMovements(),
+  });
+
+  await shop.count(product, 8);
+  const afterCount = await takeSnapshot();
+  const lateSale = await sendLateSale();
+  const afterLateSale = await takeSnapshot();
+  await api.sendVoid(lateSale.id);
+  const afterVoid = await takeSnapshot();
+  await sendLateSale();
+  await shop.receive(product, 6);
+  const afterDelivery = await takeSnapshot();
+
+  for (const snapshot of [afterCount, afterDelivery, afterLateSale, afterVoid]) {
+    await api.restore(snapshot.backup.id, 'North');
+    assert.deepEqual(await fetchMovements(), snapshot.movements);
+    await assertLedgerHolds(server.db, shop.id);
+  }
+});
+
+test('a pending sale that a restore deleted is subtracted from shown stock again', async () => {
+  const { shop, product, api, backup } = await backedUpShop();
+  const phone = await newPhone(server, await shop.hire('salesman'));
+  phone.network = losesReplies('/sales');
+  await phone.sell(product, 3);
+  await phone.sync();
+  await phone.signIn(shop.owner);
+
+  await api.restore(backup.id, 'North');
+  await phone.sync();
+
+  assert.equal(phone.onHand(product), 7);
+});
+
 const rewritten = (change) => (bytes) => gzipSync(change(gunzipSync(bytes).toString()));
 
 for (const [damage, status, spoil] of [
@@ -134,7 +207,7 @@ for (const [damage, status, spoil] of [
     409,
     rewritten((text) => text.replace('"version":1', '"version":99')),
   ],
-  ['fails midway', 500, rewritten((text) => text.replace('"qty_delta":-2', '"qty_delta":2'))],
+  ['fails midway', 500, rewritten((text) => text.replace('"on_hand":10', '"on_hand":-1'))],
 ]) {
   test(`restoring a file that ${damage} changes nothing`, async () => {
     const { shop, product, api, backup } = await backedUpShop();

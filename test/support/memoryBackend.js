@@ -84,6 +84,7 @@ export function createMemoryBackend() {
   }
 
   const openCalls = {
+    fetchServerTime: () => ({ serverTime: clock.iso() }),
     signUp(account) {
       const user = {
         ...checked(inputs.signUpInput, account),

@@ -6,7 +6,7 @@ import { succeeds } from './localStore.js';
 const KEY = 'session';
 const NO_SHOPS = [];
 
-export function createAccount({ connect, local, clock, cache, catalogue, drafts, clearFiles }) {
+export function createAccount({ connect, local, cache, catalogue, drafts, clearFiles }) {
   // { token, user, openShopId }, and once fetched { memberships, shops, needsCode, cursor }.
   let session;
   let signOutReason = '';
@@ -18,15 +18,17 @@ export function createAccount({ connect, local, clock, cache, catalogue, drafts,
   const shopsAllowing = (action) => shops().filter(({ id }) => can(roleIn(id), action));
   const may = (action) => can(roleIn(session?.openShopId), action);
 
-  async function update(fields) {
+  const saveSession = () => session && succeeds(local.save(KEY, session));
+
+  /** Updates the session in memory only. Resolves once the open shop's cache is loaded. */
+  function setSessionFields(fields) {
     session = { ...session, ...fields };
     const allIsOpen = session.openShopId === ALL_SHOPS && shopsAllowing('viewAllShops').length > 0;
     if (!shop() && !allIsOpen) session.openShopId = shops()[0]?.id;
-    await Promise.all([
-      catalogue.open(shop()?.id, may('viewCosts')),
-      succeeds(local.save(KEY, session)),
-    ]);
+    return catalogue.open(shop()?.id, may('viewCosts'));
   }
+
+  const updateSession = (fields) => Promise.all([setSessionFields(fields), saveSession()]);
 
   /** Removes the costs, delivery notes and PDFs that this phone holds of the given shops. */
   async function forgetSecrets(isAffected) {
@@ -66,7 +68,7 @@ export function createAccount({ connect, local, clock, cache, catalogue, drafts,
     isFetched: () => Boolean(session?.shops),
     needsCode: () => Boolean(session?.needsCode),
     signOutReason: () => signOutReason,
-    openShop: (openShopId) => update({ openShopId }),
+    openShop: (openShopId) => updateSession({ openShopId }),
 
     /** The part of a draft's key that gives it to one user in one shop. */
     scope: () => `${session?.user.id}:${session?.openShopId}`,
@@ -82,23 +84,23 @@ export function createAccount({ connect, local, clock, cache, catalogue, drafts,
       const { token, user } = await obtain(connect());
       // Again, in case the app stopped halfway through the last sign-out.
       await end();
-      await update({ token, user });
+      await updateSession({ token, user });
     },
 
-    async refresh() {
+    /** `fetchAccount(backend, since)` resolves to the response of GET /me. */
+    async refresh(fetchAccount) {
       if (!session) return;
       const { token, cursor } = session;
-      const { serverTime, ...fetched } = await call((backend) => backend.fetchAccount(cursor));
-      await clock.observe(serverTime);
+      const { serverTime, ...fetched } = await call((backend) => fetchAccount(backend, cursor));
       if (token !== session?.token || fetched.cursor === cursor) return;
 
-      const access = (role) => role && can(role, 'viewCosts');
-      const before = new Map(shops().map(({ id }) => [id, access(roleIn(id))]));
-      const updating = update(fetched);
-      const hasChanged = (shopId) =>
-        before.has(shopId) && before.get(shopId) !== access(roleIn(shopId));
-      if ([...before.keys()].some(hasChanged)) await forgetSecrets(hasChanged);
-      await updating;
+      const shopIdsWithCosts = shopsAllowing('viewCosts').map(({ id }) => id);
+      const cacheLoaded = setSessionFields(fetched);
+      const demotedShopIds = shopIdsWithCosts.filter((shopId) => !can(roleIn(shopId), 'viewCosts'));
+      // Runs before saveSession, so that the next sync repeats it if the app is killed in between.
+      if (demotedShopIds.length > 0)
+        await forgetSecrets((shopId) => demotedShopIds.includes(shopId));
+      await Promise.all([cacheLoaded, saveSession()]);
     },
 
     async signOut() {

@@ -1,9 +1,10 @@
 /** The backend interface over HTTP: one method for each call, resolving to the reply's `data`. */
 import { BackendError } from './BackendError.js';
 
-const QUICK_MS = 15_000;
-// Whole catalogues, big batches and restores take a while on a weak signal.
-const PATIENT_MS = 120_000;
+const DEFAULT_TIMEOUT_MS = 15_000;
+// For full catalogues and large batches on a slow connection.
+const BULK_TIMEOUT_MS = 120_000;
+const BACKUP_TIMEOUT_MS = 900_000;
 
 export function createHttpBackend(apiUrl, sendRequest = fetch) {
   async function request(token, method, path, body, timeoutMs) {
@@ -39,18 +40,20 @@ export function createHttpBackend(apiUrl, sendRequest = fetch) {
   return function connect(token) {
     const send =
       (method) =>
-      (path, body = {}, timeoutMs = QUICK_MS) =>
+      (path, body = {}, timeoutMs = DEFAULT_TIMEOUT_MS) =>
         request(token, method, path, body, timeoutMs);
     const post = send('POST');
     const patch = send('PATCH');
-    const get = (path, query = {}, timeoutMs = QUICK_MS) => {
+    const get = (path, query = {}, timeoutMs = DEFAULT_TIMEOUT_MS) => {
       const pairs = Object.entries(query).filter(([, value]) => value != null);
       const search = pairs.length ? `?${new URLSearchParams(pairs)}` : '';
       return request(token, 'GET', path + search, undefined, timeoutMs);
     };
-    const changes = (path) => (shop, since) => get(path, { shop, since }, PATIENT_MS);
+    const changes = (path) => (shop, since) => get(path, { shop, since }, BULK_TIMEOUT_MS);
 
     return {
+      fetchServerTime: () => get('/health'),
+
       signUp: (account) => post('/auth/sign-up', account),
       signIn: (credentials) => post('/auth/sign-in', credentials),
       signOut: () => post('/auth/sign-out'),
@@ -69,24 +72,25 @@ export function createHttpBackend(apiUrl, sendRequest = fetch) {
 
       fetchLevels: changes('/stock'),
       fetchMovements: (productId, after) => get(`/stock/${productId}/movements`, { after }),
-      previewBatch: (batch) => post('/stock/batches/preview', batch, PATIENT_MS),
-      sendBatch: (batch) => post('/stock/batches', batch, PATIENT_MS),
+      previewBatch: (batch) => post('/stock/batches/preview', batch, BULK_TIMEOUT_MS),
+      sendBatch: (batch) => post('/stock/batches', batch, BULK_TIMEOUT_MS),
 
       sendSales: (sales) => post('/sales', sales),
       sendVoid: (saleId, at) => post(`/sales/${saleId}/void`, { at }),
       lookUpSales: (shopId, ids) => post('/sales/lookup', { shopId, ids }),
 
       fetchFigures: (query) => get('/reports', query),
-      exportPdf: (query) => post('/reports/pdf', query, PATIENT_MS),
+      exportPdf: (query) => post('/reports/pdf', query, BULK_TIMEOUT_MS),
 
       fetchMemberships: (shop) => get('/staff', { shop }),
-      invite: (invite) => post('/staff/invites', invite, PATIENT_MS),
+      invite: (invite) => post('/staff/invites', invite, BULK_TIMEOUT_MS),
       setRole: (membershipId, role) => patch(`/staff/${membershipId}`, { role }),
       revoke: (membershipId) => post(`/staff/${membershipId}/revoke`),
 
       fetchBackups: (shop) => get('/backups', { shop }),
-      backUp: (shopId) => post('/backups', { shopId }, PATIENT_MS),
-      restore: (id, confirmName) => post(`/backups/${id}/restore`, { confirmName }, PATIENT_MS),
+      backUp: (shopId) => post('/backups', { shopId }, BACKUP_TIMEOUT_MS),
+      restore: (id, confirmName, previewedSaleCount) =>
+        post(`/backups/${id}/restore`, { confirmName, previewedSaleCount }, BACKUP_TIMEOUT_MS),
     };
   };
 }

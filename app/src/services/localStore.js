@@ -45,11 +45,12 @@ export function createLocalStore(storage, freeSpace) {
 
   async function saveMany(pairs, makeRoom = freeSpace) {
     const texts = pairs.map(([key, value]) => [PREFIX + key, JSON.stringify(value)]);
-    for (;;) {
+    for (let attempt = 1; ; attempt += 1) {
       try {
         return await storage.multiSet(texts);
       } catch (error) {
-        if (!(await makeRoom())) throw new StorageFullError(error);
+        // Retry once before evicting a cache: the failure may be transient.
+        if (attempt > 1 && !(await makeRoom())) throw new StorageFullError(error);
       }
     }
   }

@@ -28,7 +28,7 @@ export function createSync(round, changed) {
   async function runOnce() {
     clearTimeout(timer);
     try {
-      await round();
+      await round({ wasOnline: status.link === 'online' });
       failures = 0;
       report('online');
     } catch (error) {

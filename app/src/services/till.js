@@ -9,11 +9,11 @@ import { createLocalStore, succeeds } from './localStore.js';
 import { createCart } from './sales/cart.js';
 import { createMySales } from './sales/mySales.js';
 import { createSaleQueue } from './sales/saleQueue.js';
-import { dropOrphanRows, openBatchDraft } from './stock/batchDraft.js';
+import { dropOrphanRows, listDraftRows, openBatchDraft } from './stock/batchDraft.js';
 import { confirmDraft, previewDraft, reviewRows } from './stock/batchReview.js';
 import { createShownStock } from './stock/shownStock.js';
 import { createSync } from './sync.js';
-import { syncRound } from './syncRound.js';
+import { runSyncRound } from './syncRound.js';
 
 /**
  * Resolves once everything saved on the phone is loaded, with no call to the server.
@@ -36,18 +36,18 @@ export async function openTill({ connect, storage, deviceNow, newId, clearFiles 
   const account = createAccount({
     connect,
     local,
-    clock,
     cache,
     catalogue,
     drafts,
     clearFiles,
   });
 
-  await Promise.all([clock.load(), queue.load(), drafts.load(), account.load()]);
+  await Promise.all([queue.load(), drafts.load(), account.load()]);
+  await clock.loadState([...queue.all(), ...listDraftRows(drafts)].map(({ at }) => at));
   const deviceId = await deviceIdIn(local, newId);
   const parts = { cache, clock, queue, drafts, catalogue, stock, account, newId, deviceId };
 
-  const sync = createSync(() => syncRound(parts).then(sales.tidy), changed);
+  const sync = createSync((options) => runSyncRound(parts, options).finally(sales.tidy), changed);
   const sales = createMySales(parts, sync);
   const cart = createCart(parts, sync);
   cart.dropSoldCarts();

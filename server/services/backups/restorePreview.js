@@ -3,34 +3,49 @@ import { readSnapshot } from './snapshotFile.js';
 
 export async function previewRestore(deps, backupId) {
   const backup = await findUsableBackup(deps.db, backupId);
-  return { applied: false, ...(await deps.db.transaction((tx) => missingFrom(deps, tx, backup))) };
+  const diff = await deps.db.transaction((tx) => diffSnapshot(deps, tx, backup));
+  return { applied: false, ...diff };
 }
 
 /**
- * What a restore would remove. It goes by id, since a sale made before the snapshot may have
- * synced after it. Reads the whole file, and so also finds any damage.
+ * Returns what a restore would remove. Sales and batches are compared by id and version, since a
+ * sale made before the snapshot may have synced after it.
+ *
+ * Leaves two temporary tables until `tx` ends: `database_only` and `snapshot_only`. A sale whose
+ * status differs is in both.
  */
-export async function missingFrom(deps, tx, backup) {
-  await tx.rows('CREATE TEMPORARY TABLE kept (id uuid) ON COMMIT DROP');
-  for await (const { table, rows } of readSnapshot(deps, backup)) {
-    if (table === 'sales' || table === 'stock_batches') {
-      await tx.rows('INSERT INTO kept SELECT unnest($1::uuid[])', [rows.map((row) => row.id)]);
-    }
+export async function diffSnapshot(deps, tx, backup) {
+  for (const table of ['snapshot_records', 'database_only', 'snapshot_only']) {
+    await tx.rows(`CREATE TEMPORARY TABLE ${table} (id uuid, version bigint) ON COMMIT DROP`);
   }
+  for await (const { rows } of readSnapshot(deps, backup, ['sales', 'stock_batches'])) {
+    await tx.rows('INSERT INTO snapshot_records SELECT * FROM unnest($1::uuid[], $2::bigint[])', [
+      rows.map((row) => row.id),
+      rows.map((row) => row.void_version ?? row.version),
+    ]);
+  }
+  await tx.rows(
+    `WITH database_records AS (
+       SELECT id, coalesce(void_version, version) FROM sales WHERE shop_id = $1
+       UNION ALL SELECT id, version FROM stock_batches WHERE shop_id = $1
+     ), inserted AS (
+       INSERT INTO database_only TABLE database_records EXCEPT TABLE snapshot_records
+     )
+     INSERT INTO snapshot_only TABLE snapshot_records EXCEPT TABLE database_records`,
+    [backup.shopId],
+  );
 
-  const notKept = (table) =>
-    `(SELECT id FROM ${table} WHERE shop_id = $1 EXCEPT SELECT id FROM kept)`;
   const laterSales = await tx.rows(
     `SELECT id, shop_id, user_id, at, payment_method, total, status, 'synced' AS sync_state,
             (SELECT display_name FROM users WHERE users.id = user_id) AS user_name
-     FROM ${notKept('sales')} later JOIN sales USING (id) ORDER BY at DESC, seq DESC`,
-    [backup.shopId],
+     FROM database_only JOIN sales USING (id) LEFT JOIN snapshot_only USING (id)
+     WHERE snapshot_only.version IS NULL ORDER BY at DESC, seq DESC`,
   );
-  const batches = await tx.row(
+  const counts = await tx.row(
     `SELECT count(*) FILTER (WHERE mode = 'receive') AS later_deliveries,
-            count(*) FILTER (WHERE mode = 'count') AS later_counts
-     FROM ${notKept('stock_batches')} later JOIN stock_batches USING (id)`,
-    [backup.shopId],
+            count(*) FILTER (WHERE mode = 'count') AS later_counts,
+            (SELECT count(*) FROM snapshot_only JOIN sales USING (id, version)) AS later_voids
+     FROM database_only JOIN stock_batches USING (id)`,
   );
-  return { laterSales, ...batches };
+  return { laterSales, ...counts };
 }

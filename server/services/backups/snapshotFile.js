@@ -1,5 +1,5 @@
 /**
- * A snapshot is gzipped JSON, one value a line: a header, then `{ table, rows }` for up to 1,000
+ * A snapshot is gzipped JSON, one value a line: a header, then `{ table, rows }` for up to 250
  * rows at a time, then `{ end: true }`. Rows carry the database's column names.
  */
 import { createReadStream, createWriteStream } from 'node:fs';
@@ -12,17 +12,19 @@ import { againstRule } from '../Refusal.js';
 
 const FORMAT = 'corktally-backup';
 const FORMAT_VERSION = 1;
-const ROWS_PER_LINE = 1000;
+const ROWS_PER_LINE = 250;
 
 /** In an order that their foreign keys allow inserting. */
-export const LEDGER_TABLES = [
+const TABLES = [
+  'products',
+  'stock_levels',
   'stock_batches',
   'sales',
   'sale_lines',
   'stock_counts',
   'stock_movements',
 ];
-const TABLES = ['products', 'stock_levels', ...LEDGER_TABLES];
+const LAST_LINE = '{"end":true}';
 
 const pathOf = ({ backupDir }, { id, shopId }) => join(backupDir, `${shopId}.${id}.jsonl.gz`);
 
@@ -46,7 +48,7 @@ export async function writeSnapshot(tx, settings, backup) {
       }
       await tx.rows('CLOSE snapshot');
     }
-    yield '{"end":true}\n';
+    yield `${LAST_LINE}\n`;
   }
 
   const path = pathOf(settings, backup);
@@ -64,34 +66,37 @@ export async function writeSnapshot(tx, settings, backup) {
   return (await stat(path)).size;
 }
 
-/** Yields each `{ table, rows }`. Throws a refusal, at the latest at the end, if any is damaged. */
-export async function* readSnapshot({ settings, log }, backup) {
-  const lines = split(JSON.parse);
+/** Yields `{ table, rows }` for `tables`. A corrupt or truncated file throws, possibly at its end. */
+export async function* readSnapshot({ settings, log }, backup, tables = TABLES) {
+  const lines = split('\n');
+  const unzip = createGunzip({ chunkSize: 128 * 1024 });
   // A failure anywhere in the pipeline also reaches the loop below, through its last stream.
-  pipeline(createReadStream(pathOf(settings, backup)), createGunzip(), lines).catch((error) =>
+  pipeline(createReadStream(pathOf(settings, backup)), unzip, lines).catch((error) =>
     lines.destroy(error),
   );
   try {
-    let header;
-    let ended = false;
+    let previousLine;
     for await (const line of lines) {
-      header ??= line;
-      if (
-        header.format !== FORMAT ||
-        header.version !== FORMAT_VERSION ||
-        header.id !== backup.id
-      ) {
-        throw new Error('Wrong header');
-      }
-      if (TABLES.includes(line.table)) yield line;
-      ended = line.end === true;
+      if (previousLine === undefined) requireHeader(JSON.parse(line), backup);
+      else if (tables.some((table) => line.startsWith(`{"table":"${table}"`)))
+        yield JSON.parse(line);
+      previousLine = line;
     }
-    if (!ended) throw new Error('Cut short');
+    if (previousLine !== LAST_LINE)
+      throw new Error(`File is truncated: expected last line ${LAST_LINE}`);
   } catch (error) {
-    log.error(`Backup ${backup.id} cannot be read: ${error.code ?? error.name}`);
+    log.error(`Backup ${backup.id} cannot be read: ${error.message}`);
     throw againstRule(
       'backup_damaged',
       'This backup is damaged, so nothing was changed. Try another one',
     );
+  }
+}
+
+function requireHeader(header, backup) {
+  const expected = { format: FORMAT, version: FORMAT_VERSION, id: backup.id };
+  for (const [field, value] of Object.entries(expected)) {
+    if (header[field] !== value)
+      throw new Error(`Header field ${field} is ${header[field]}, expected ${value}`);
   }
 }

@@ -26,22 +26,14 @@ export function confirmBatch(deps, actor, input) {
 }
 
 export async function applyBatch(write, batch) {
-  const { tx, shopId, userId, now } = write;
+  const { tx, shopId, userId, now, version } = write;
+  const { id, mode, items, note } = batch;
   await tx.rows(
-    `INSERT INTO stock_batches (id, shop_id, mode, user_id, at, item_count, note, fingerprint)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8)`,
-    [
-      batch.id,
-      shopId,
-      batch.mode,
-      userId,
-      now,
-      batch.items.length,
-      batch.note,
-      fingerprintOf(shopId, batch),
-    ],
+    `INSERT INTO stock_batches (id, shop_id, mode, user_id, at, item_count, note, fingerprint, version)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)`,
+    [id, shopId, mode, userId, now, items.length, note, fingerprintOf(shopId, batch), version],
   );
-  await (batch.mode === 'count' ? applyCount : applyDelivery)(write, batch);
+  await (mode === 'count' ? applyCount : applyDelivery)(write, batch);
 }
 
 async function applyDelivery(write, { id, note, items }) {

@@ -30,7 +30,12 @@ export default function RestoreScreen({ route }) {
     initial: { confirmName: '' },
     check: (values) => checkInput(restoreInput, values),
     async save({ confirmName }) {
-      await till.account.call((backend) => backend.restore(backup.id, confirmName));
+      const restoreBackup = (backend) =>
+        backend.restore(backup.id, confirmName, preview.data.laterSales.length);
+      await till.account.call(restoreBackup).catch(async (error) => {
+        if (error.code === 'more_sales') await preview.refetch();
+        throw error;
+      });
       tell('The backup is restored');
       leave();
       till.sync.request();
@@ -38,7 +43,7 @@ export default function RestoreScreen({ route }) {
   });
   if (!preview.data) return <QueryState query={preview} />;
 
-  const { laterSales, laterDeliveries, laterCounts } = preview.data;
+  const { laterSales, laterDeliveries, laterCounts, laterVoids } = preview.data;
   const when = (time) => momentText(time, till.clock.now());
   const removed = `${plural(laterSales.length, 'sale')}, ${plural(laterDeliveries, 'delivery', 'deliveries')} and ${plural(laterCounts, 'count')}`;
 
@@ -48,9 +53,13 @@ export default function RestoreScreen({ route }) {
         {when(backup.createdAt)}
       </Text>
       <Notice tone="low" text={`Restoring removes ${removed} that this backup does not have.`} />
+      <Notice
+        tone="low"
+        text={laterVoids > 0 && `${plural(laterVoids, 'sale')} voided since will count again.`}
+      />
       <Text size="small" tone="quiet">
         Products, prices and stock go back to how they were. A backup is made first, so you can undo
-        this.
+        this. It can take a few minutes.
       </Text>
     </>
   );

@@ -37,14 +37,16 @@ export function createCatalogue(cache, changed) {
   async function readCache(target) {
     const saved = await cache.read(target.shopId);
     if (shop !== target || !saved) return;
-    if (saved.withCosts !== target.withCosts) {
+    if (saved.withCosts && !target.withCosts) {
       await succeeds(cache.drop((shopId) => shopId === target.shopId));
       return;
     }
     const rows = saved.rows.map(unpackRow);
     takeProducts(rows.map((row) => row.product));
     for (const { product, level } of rows) shop.levels.set(product.id, level);
-    Object.assign(shop, { loaded: true, version: saved.version, bucketVersions: saved.buckets });
+    // After a promotion the cache lacks costs. It stays usable, and the next sync fetches in full.
+    const version = saved.withCosts === target.withCosts ? saved.version : undefined;
+    Object.assign(shop, { loaded: true, version, bucketVersions: saved.buckets });
     changed();
   }
 

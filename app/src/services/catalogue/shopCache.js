@@ -44,7 +44,8 @@ export function createShopCache(local) {
 
   /** Brings storage up to `manifest`, writing only the buckets that are behind it. */
   async function write(shopId, manifest, rowsOf) {
-    const saved = manifests.get(shopId);
+    const previous = manifests.get(shopId);
+    const saved = previous?.withCosts === manifest.withCosts ? previous : undefined;
     if (saved?.version === manifest.version) return;
     const dropsBefore = drops.get(shopId);
     const makeRoom = () => drop((other) => other !== shopId);

@@ -55,7 +55,7 @@ export function createCart({ drafts, queue, account, catalogue, stock, clock, ne
       userId,
       shopId,
       cartId,
-      at: clock.stamp(),
+      at: clock.createTimestamp(),
       paymentMethod,
       sellerName,
       shopName,

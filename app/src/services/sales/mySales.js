@@ -43,7 +43,7 @@ export function createMySales({ queue, account, clock, cache, drafts }, sync) {
         .reverse();
     },
 
-    async voidSale(id, tappedAt = clock.stamp()) {
+    async voidSale(id, tappedAt = clock.createTimestamp()) {
       const sale = queue.get(id);
       if (sale.void) return;
       if (sale !== last() || voidTimeLeft(sale.at, tappedAt) < 0) {

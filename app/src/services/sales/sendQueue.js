@@ -60,22 +60,38 @@ async function sendVoid(queue, backend, sale) {
 }
 
 /**
- * Learns which pending sales the server already holds, because their reply was lost before their
- * seller signed out. Only each seller's first request can have gone that way.
+ * Updates the server versions of pending sales, so that shown stock does not subtract one twice.
+ * A pending sale is on the server if its response was lost before its seller signed out, which
+ * can only be true of each seller's first request.
  */
-export async function noteRecordedSales(queue, backend, shopId) {
-  const waiting = queue.all().filter((sale) => sale.shopId === shopId && isPending(sale));
-  for (const userId of distinct(waiting, 'userId')) {
-    const ids = waiting.filter((sale) => sale.userId === userId).map((sale) => sale.id);
-    const { sales } = await backend.lookUpSales(shopId, ids.slice(0, LIMITS.salesPerRequest));
-    await queue.updateSales(
-      sales
-        .filter(({ id, version }) => queue.get(id).version !== version)
-        .map(({ id, version, at }) => ({ id, version, at: Date.parse(at) })),
+export async function reconcilePendingSales(queue, backend, shopId) {
+  const pendingSales = queue.all().filter((sale) => sale.shopId === shopId && isPending(sale));
+  for (const userId of distinct(pendingSales, 'userId')) {
+    const sellerSales = pendingSales.filter((sale) => sale.userId === userId);
+    await updateServerVersions(
+      queue,
+      backend,
+      shopId,
+      sellerSales.slice(0, LIMITS.salesPerRequest),
     );
-    for (const { id, voidVersion } of sales) {
-      if (voidVersion && queue.get(id).void?.version === null)
-        await queue.updateVoid(id, { version: voidVersion });
-    }
   }
+}
+
+async function updateServerVersions(queue, backend, shopId, sales) {
+  const saleIds = sales.map((sale) => sale.id);
+  const { sales: records } = await backend.lookUpSales(shopId, saleIds);
+  const recordsById = new Map(records.map((record) => [record.id, record]));
+
+  const saleUpdates = [];
+  for (const sale of sales) {
+    const record = recordsById.get(sale.id);
+    // A restore can delete a recorded sale, so a missing record resets the versions to null.
+    const version = record?.version ?? null;
+    const voidVersion = record?.voidVersion ?? null;
+    if (sale.syncState === 'pending' && sale.version !== version)
+      saleUpdates.push({ id: sale.id, version, at: record ? Date.parse(record.at) : sale.at });
+    if (sale.void && sale.void.version !== voidVersion)
+      await queue.updateVoid(sale.id, { version: voidVersion });
+  }
+  await queue.updateSales(saleUpdates);
 }

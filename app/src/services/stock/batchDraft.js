@@ -16,6 +16,21 @@ export function dropOrphanRows(drafts) {
   }
 }
 
+export const listDraftRows = (drafts) =>
+  drafts.keys('rows:').flatMap((key) => Object.values(drafts.get(key)));
+
+export function correctRowTimestamps(drafts, correctTimestamp) {
+  for (const key of drafts.keys('rows:')) {
+    const bucket = drafts.get(key);
+    const correctedRows = {};
+    for (const [productId, row] of Object.entries(bucket)) {
+      const at = correctTimestamp(row.at);
+      if (at !== row.at) correctedRows[productId] = { ...row, at };
+    }
+    if (Object.keys(correctedRows).length > 0) drafts.set(key, { ...bucket, ...correctedRows });
+  }
+}
+
 /** Cases × per case + loose, as `{ text }` for the row's field, or `{ text: '', error }`. */
 export function caseTotal({ cases, perCase, loose }) {
   if (!cases.trim() && !loose.trim()) return { text: '' };
@@ -51,8 +66,8 @@ export function openBatchDraft(
     // A count is of the moment it was last typed. A delivery was there when it was first typed.
     const moment =
       mode === 'count'
-        ? { at: clock.stamp(), expected: stock.onHand(productId) }
-        : { at: row(productId)?.at ?? clock.stamp() };
+        ? { at: clock.createTimestamp(), expected: stock.onHand(productId) }
+        : { at: row(productId)?.at ?? clock.createTimestamp() };
     putRow(startedHead().id, productId, entry && { ...entry, ...moment });
   }
 

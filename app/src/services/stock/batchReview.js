@@ -1,7 +1,11 @@
 /** Takes a batch draft through Review and Confirm. */
 import { checkInput } from '@corktally/rules/fields';
 import { batchInput } from '@corktally/rules/inputs';
+import { nameKey } from '@corktally/rules/reports';
 import { isoTime } from '../clock.js';
+
+// The server may adjust a row's `at` slightly. A row later by more than this was entered again.
+const RECOUNT_THRESHOLD_MS = 1000;
 
 function batchOf(draft, rows) {
   const isDated = (row) => draft.mode === 'count' || row.answer?.included;
@@ -73,11 +77,11 @@ export function reviewRows({ catalogue, stock }, draft, standings) {
 
 /**
  * Resolves to `{ outcome }`: 'saved'; 'unanswered', if a count has landed that Review must ask
- * about; or 'edited', if an earlier Confirm got through and the draft has changed since.
+ * about; or 'edited', if the batch is saved but the draft has changed since it was sent.
  */
 export async function confirmDraft(parts, sync, draft) {
   const { standings, recorded } = await previewDraft(parts, sync, draft);
-  if (recorded) return settleRepeat(parts, draft, recorded);
+  if (recorded) return reconcileDraft(parts, draft, recorded);
 
   const rows = reviewRows(parts, draft, standings);
   if (rows.some((row) => row.unanswered)) return { outcome: 'unanswered' };
@@ -87,29 +91,31 @@ export async function confirmDraft(parts, sync, draft) {
   await parts.drafts.flush();
   await parts.account.call((backend) => backend.sendBatch(batch));
   await sync.run();
-  draft.restart();
-  return { outcome: 'saved' };
+  // The draft may have changed while the request was in flight.
+  return reconcileDraft(parts, draft, { batch, items: batch.items });
 }
 
-/** Keeps what the recorded batch lacks as a new draft, and names what it holds too much of. */
-function settleRepeat({ catalogue }, draft, { batch, items }) {
+/** Keeps what the recorded batch lacks as a new draft. `overSaved` lists what it has in excess. */
+function reconcileDraft({ catalogue }, draft, { batch, items }) {
   const typed = new Map(draft.rows().map((row) => [row.productId, row]));
   const overSaved = [];
-  for (const { productId, qty } of items) {
+  for (const { productId, qty, at } of items) {
     const row = typed.get(productId);
     const more = (row?.qty ?? 0) - qty;
     if (!row || (draft.mode === 'receive' && more < 0))
       overSaved.push({ product: catalogue.product(productId), qty });
 
     const recounted =
-      draft.mode === 'count' && row && (more !== 0 || row.at > Date.parse(batch.at));
+      draft.mode === 'count' &&
+      row &&
+      (more !== 0 || row.at > Date.parse(at) + RECOUNT_THRESHOLD_MS);
     if (draft.mode === 'receive' && more > 0)
       typed.set(productId, { ...row, text: String(more), parts: undefined });
     else if (!recounted) typed.delete(productId);
   }
 
-  const { note } = batchOf(draft, draft.rows());
-  const noteLost = Boolean(note) && note !== batch.note && typed.size === 0;
+  const note = nameKey(draft.note());
+  const noteLost = note !== '' && note !== nameKey(batch.note ?? '') && typed.size === 0;
   draft.restart([...typed.values()]);
   const edited = typed.size > 0 || overSaved.length > 0 || noteLost;
   return edited
