@@ -47,6 +47,17 @@ for (const [name, server] of Object.entries({
       assert.equal(fieldsOf(batch), 'at id itemCount mode note shopId userId');
     });
 
+    test('a batch preview has the same fields', async () => {
+      const { shop, product } = await shopWith(server, 12);
+
+      const { rows } = await shop.owner.api.previewBatch(shop.batchOf('count', product, 7));
+
+      assert.equal(
+        fieldsOf(rows[0]),
+        'at expected lastCountedAt onHand productId qty receivedSince soldSince',
+      );
+    });
+
     test('a sale, a void and a batch each apply once', async () => {
       const { shop, product } = await shopWith(server, 12);
       const { api } = shop.owner;

@@ -10,3 +10,8 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ currencyCode: 'INR', regionCode: 'IN' }],
   getCalendars: () => [{ timeZone: 'Asia/Calcutta' }],
 }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));

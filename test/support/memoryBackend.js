@@ -180,6 +180,23 @@ export function createMemoryBackend() {
           serverTime: clock.iso(),
         };
       },
+      previewBatch(input) {
+        permit(input.shopId, 'moveStock');
+        const { id, items } = checked(inputs.batchInput, input);
+        const rows = items.map(({ productId, qty, at }) => {
+          const { onHand, lastCountedAt } = levels.get(productId);
+          // This backend stores no movements, so it reports none since `at`.
+          const standing = {
+            onHand,
+            lastCountedAt,
+            expected: onHand,
+            soldSince: 0,
+            receivedSince: 0,
+          };
+          return { productId, qty, at: notInFuture(at), ...standing };
+        });
+        return { rows, recorded: batches.has(id) ? { batch: batches.get(id).batch, items } : null };
+      },
       sendBatch(input) {
         permit(input.shopId, 'moveStock');
         const { items, note = null, ...head } = checked(inputs.batchInput, input);

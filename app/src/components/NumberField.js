@@ -1,33 +1,56 @@
-import { useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet, TextInput } from 'react-native';
 import { corner, faces, measure, palette, tones, typeScale } from '../constants/theme.js';
 
-const inBrowser = Platform.OS === 'web';
+/**
+ * An integer input that selects its text on focus. On iOS, `returnKeyType` adds its key above the
+ * number pad.
+ */
+export default function NumberField({
+  ref,
+  label,
+  value,
+  placeholder,
+  invalid,
+  onFocus,
+  style,
+  ...props
+}) {
+  const inputRef = useRef(null);
+  const [isFocused, setIsFocused] = useState(false);
+  useImperativeHandle(ref, () => inputRef.current, []);
+  const showsPlaceholder = value === '' && !isFocused;
 
-/** A small box for a whole number. On iOS, `returnKeyType` adds its key above the number pad. */
-export default function NumberField({ label, invalid, onFocus, style, ...props }) {
-  const [focused, setFocused] = useState(false);
+  function handleFocus(event) {
+    // selectTextOnFocus is deferred on Android (to the next layout) and on the web (by a timer).
+    // It can then select the first digit typed, which the second digit replaces.
+    if (Platform.OS === 'android') inputRef.current.setSelection(0, value.length);
+    if (Platform.OS === 'web') event.target.select();
+    setIsFocused(true);
+    onFocus?.();
+  }
+
   return (
     <TextInput
+      ref={inputRef}
       aria-label={label}
       aria-invalid={invalid}
+      value={value}
+      placeholder={showsPlaceholder ? placeholder : undefined}
+      placeholderTextColor={palette.quiet}
       inputMode="numeric"
       returnKeyType="done"
       autoComplete="off"
-      selectTextOnFocus={!inBrowser}
+      selectTextOnFocus={Platform.OS === 'ios'}
       maxFontSizeMultiplier={1.2}
       {...props}
-      onFocus={(event) => {
-        // The browser's selectTextOnFocus acts a moment late, and a quick first digit is lost.
-        if (inBrowser) event.target.select();
-        setFocused(true);
-        onFocus?.();
-      }}
-      onBlur={() => setFocused(false)}
+      onFocus={handleFocus}
+      onBlur={() => setIsFocused(false)}
       style={[
         styles.box,
-        props.value.length > 4 && styles.long,
-        focused && styles.focused,
+        value.length > 4 && styles.long,
+        showsPlaceholder && styles.placeholder,
+        isFocused && styles.focused,
         invalid && styles.invalid,
         style,
       ]}
@@ -52,6 +75,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   long: { fontSize: typeScale.small.fontSize },
+  placeholder: { fontFamily: faces.regular, fontSize: typeScale.small.fontSize },
   focused: { borderWidth: 2, borderColor: palette.brand },
   invalid: { borderWidth: 2, borderColor: tones.error.ink, color: tones.error.ink },
 });

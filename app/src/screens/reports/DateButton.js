@@ -1,5 +1,8 @@
-/** Opens the platform's date picker. Phones have no month picker, so any day picks its month. */
-import DateTimePicker from '@react-native-community/datetimepicker';
+/**
+ * Opens the platform's date picker. `date` and `maxDate` are 'YYYY-MM-DD', and `unit` is 'day' or
+ * 'month'. The native pickers have no month mode, so any day selects its month.
+ */
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { parseISO } from 'date-fns/parseISO';
 import { useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -8,82 +11,100 @@ import Sheet from '../../components/Sheet.js';
 import { gap, palette } from '../../constants/theme.js';
 import { isoDate } from '../../utils/dates.js';
 
-// The browser's picker opens from this input, which is itself never seen.
-const UNSEEN = { position: 'absolute', inset: 0, width: '100%', opacity: 0, pointerEvents: 'none' };
+const HIDDEN_INPUT_STYLE = {
+  position: 'absolute',
+  inset: 0,
+  width: '100%',
+  opacity: 0,
+  pointerEvents: 'none',
+};
 
-export default function DateButton({ unit, label, date, latest, onChange }) {
-  const input = useRef(null);
-  const [isOpen, setOpen] = useState(false);
-  const inBrowser = Platform.OS === 'web';
-  const length = unit === 'day' ? 10 : 7;
+export default Platform.select({
+  android: AndroidDateButton,
+  ios: IosDateButton,
+  web: WebDateButton,
+});
+
+function getNativePickerProps({ date, maxDate, onChange }) {
+  return {
+    mode: 'date',
+    value: parseISO(date),
+    maximumDate: parseISO(maxDate),
+    onValueChange: (_event, selectedDate) => onChange(isoDate(selectedDate)),
+  };
+}
+
+function AndroidDateButton(props) {
+  // The component form of the picker reopens its dialog on each render.
+  const openDialog = () => DateTimePickerAndroid.open(getNativePickerProps(props));
+  return <PickerButton {...props} onPress={openDialog} />;
+}
+
+function IosDateButton(props) {
+  const [isOpen, setIsOpen] = useState(false);
+  const closeSheet = () => setIsOpen(false);
+  const title = props.unit === 'day' ? 'Choose a day' : 'Choose any day of the month';
 
   return (
-    <View style={styles.fill}>
+    <PickerButton {...props} onPress={() => setIsOpen(true)}>
+      {isOpen && (
+        <Sheet title={title} onClose={closeSheet}>
+          <DateTimePicker
+            {...getNativePickerProps(props)}
+            display="inline"
+            accentColor={palette.brand}
+            themeVariant="light"
+            style={styles.calendar}
+          />
+          <ActionButton label="Show report" onPress={closeSheet} style={styles.closeButton} />
+        </Sheet>
+      )}
+    </PickerButton>
+  );
+}
+
+function WebDateButton({ unit, label, date, maxDate, onChange }) {
+  const inputRef = useRef(null);
+  const toInputValue = (isoDay) => (unit === 'day' ? isoDay : isoDay.slice(0, 7));
+
+  function handleChange({ target: { value } }) {
+    if (value) onChange(unit === 'day' ? value : `${value}-01`);
+  }
+
+  return (
+    <PickerButton unit={unit} label={label} onPress={() => inputRef.current.showPicker()}>
+      <input
+        ref={inputRef}
+        type={unit === 'day' ? 'date' : 'month'}
+        aria-label={`Report ${unit}`}
+        tabIndex={-1}
+        value={toInputValue(date)}
+        max={toInputValue(maxDate)}
+        onChange={handleChange}
+        style={HIDDEN_INPUT_STYLE}
+      />
+    </PickerButton>
+  );
+}
+
+function PickerButton({ unit, label, onPress, children }) {
+  return (
+    <View style={styles.container}>
       <ActionButton
         kind="text"
         icon="calendar-blank-outline"
         textColor={palette.text}
         label={label}
         spokenLabel={`${label}. Choose a ${unit}`}
-        onPress={() => (inBrowser ? input.current.showPicker() : setOpen(true))}
+        onPress={onPress}
       />
-      {inBrowser && (
-        <input
-          ref={input}
-          type={unit === 'day' ? 'date' : 'month'}
-          aria-label={`Report ${unit}`}
-          tabIndex={-1}
-          value={date.slice(0, length)}
-          max={latest.slice(0, length)}
-          onChange={({ target }) => target.value && onChange(`${target.value}-01`.slice(0, 10))}
-          style={UNSEEN}
-        />
-      )}
-      {isOpen && (
-        <PhonePicker
-          unit={unit}
-          date={date}
-          latest={latest}
-          onChange={onChange}
-          onClose={() => setOpen(false)}
-        />
-      )}
+      {children}
     </View>
   );
 }
 
-function PhonePicker({ unit, date, latest, onChange, onClose }) {
-  const isDialog = Platform.OS === 'android';
-  const picker = (
-    <DateTimePicker
-      mode="date"
-      display={isDialog ? 'default' : 'inline'}
-      accentColor={palette.brand}
-      themeVariant="light"
-      value={parseISO(date)}
-      maximumDate={parseISO(latest)}
-      onDismiss={onClose}
-      onValueChange={(_event, chosen) => {
-        if (isDialog) onClose();
-        onChange(isoDate(chosen));
-      }}
-      style={styles.calendar}
-    />
-  );
-  if (isDialog) return picker;
-  return (
-    <Sheet
-      title={unit === 'day' ? 'Choose a day' : 'Choose any day of the month'}
-      onClose={onClose}
-    >
-      {picker}
-      <ActionButton label="Show report" onPress={onClose} style={styles.done} />
-    </Sheet>
-  );
-}
-
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  container: { flex: 1 },
   calendar: { alignSelf: 'center' },
-  done: { marginHorizontal: gap.medium },
+  closeButton: { marginHorizontal: gap.medium },
 });

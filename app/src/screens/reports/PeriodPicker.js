@@ -30,7 +30,7 @@ export default function PeriodPicker({ kind, date, today, onKind, onDate }) {
       <Segments label="Kind of report" choices={KINDS} value={kind} onChange={onKind} />
       <Line>
         <RoundButton icon="chevron-left" label={`Previous ${unit}`} onPress={step(-1)} />
-        <DateButton unit={unit} label={label} date={date} latest={today} onChange={onDate} />
+        <DateButton unit={unit} label={label} date={date} maxDate={today} onChange={onDate} />
         <RoundButton
           icon="chevron-right"
           label={`Next ${unit}`}

@@ -1,4 +1,4 @@
-/** Renders the whole app on the in-memory backend, with set answers for the plain screens. */
+/** Renders the whole app on the in-memory backend, with stubbed responses for the calls it lacks. */
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../../app/App.js';
 import { figuresOf } from '../../server/services/reports/figures.js';
@@ -6,7 +6,12 @@ import { createMemoryBackend } from '../support/memoryBackend.js';
 import { newPhone } from '../support/phone.js';
 import { shopWith } from '../support/shop.js';
 
-function plainAnswers(shop, product) {
+// Below the 15 s sync interval, so that no test passes by waiting for a periodic sync.
+const FIND_TIMEOUT_MS = 12_000;
+
+export const PDF_URL = 'https://till.corktally.test/report.pdf';
+
+function createStubCalls(shop, product) {
   const at = new Date().toISOString();
   const trade = {
     dates: ['2027-01-01', '2027-01-02'],
@@ -29,7 +34,7 @@ function plainAnswers(shop, product) {
     },
     exportPdf: async (request) => ({
       ...request,
-      fileUri: 'https://till.corktally.test/report.pdf',
+      fileUri: PDF_URL,
     }),
     fetchMemberships: async () => ({
       memberships: [{ role: 'manager', status: 'invited', invitedEmail: 'marco@corktally.test' }],
@@ -45,28 +50,47 @@ function plainAnswers(shop, product) {
   };
 }
 
-export async function openApp({ signedIn = true } = {}) {
+export async function renderApp({ signedIn = true, needsCode = false } = {}) {
   const backend = createMemoryBackend();
   const { shop, product } = await shopWith(backend, 12);
-  const connect = (token) => ({ ...backend.connect(token), ...plainAnswers(shop, product) });
+  const connect = (token) => ({
+    ...backend.connect(token),
+    ...createStubCalls(shop, product),
+    fetchAccount: async (since) => ({
+      ...(await backend.connect(token).fetchAccount(since)),
+      needsCode,
+    }),
+  });
   const phone = await newPhone({ ...backend, connect }, signedIn && shop.owner);
 
-  const device = {};
-  const watchPhone = (events) => Object.assign(device, events) && (() => {});
+  const deviceListeners = {};
+  function watchPhone(listeners) {
+    Object.assign(deviceListeners, listeners);
+    return () => {};
+  }
+
   render(<App loadTill={async () => phone.till} watchPhone={watchPhone} />);
-  await sees(signedIn ? 'Synced' : 'Corktally');
-  return { shop, product, device };
+  await expectText(signedIn ? 'Synced' : 'Corktally');
+  return { shop, product, deviceListeners };
 }
 
-export const sees = async (text) =>
-  expect((await screen.findAllByText(text, {}, { timeout: 20_000 }))[0]).toBeOnTheScreen();
+const findLastText = async (text) =>
+  (await screen.findAllByText(text, {}, { timeout: FIND_TIMEOUT_MS })).at(-1);
 
-export async function tap(text) {
-  await sees(text);
-  await act(async () => fireEvent.press(screen.getAllByText(text).at(-1)));
+export async function expectText(text) {
+  expect(await findLastText(text)).toBeOnTheScreen();
 }
 
-export const goBack = () => act(async () => fireEvent.press(screen.getByLabelText('Back')));
+/** Presses the topmost element with each text in turn. */
+export async function pressText(...texts) {
+  for (const text of texts) {
+    const element = await findLastText(text);
+    // The handler's promise is not awaited: it stays pending while a dialog is open.
+    await act(async () => {
+      fireEvent.press(element);
+    });
+  }
+}
 
-export const type = (label, text) =>
+export const fillInput = (label, text) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
