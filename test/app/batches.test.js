@@ -73,6 +73,23 @@ for (const [included, onHand] of [
   });
 }
 
+for (const { includedQty, expectedOnHand } of [
+  { includedQty: 24, expectedOnHand: 34 },
+  { includedQty: 0, expectedOnHand: 58 },
+]) {
+  test(`a count of 34 that includes ${includedQty} of a later delivery of 24 leaves ${expectedOnHand}`, async () => {
+    const { shop, product, phone } = await managedShop(10);
+    const draft = phone.type('count', product, 34);
+    server.clock.advance(MINUTE);
+    await shop.receive(product, 24);
+
+    draft.setIncludedDeliveryQty(product.id, includedQty);
+    await draft.confirm();
+
+    assert.equal(await shop.onHand(product), expectedOnHand);
+  });
+}
+
 test('Shared phone: 17 before and after the count, and after the seller’s sales sync', async () => {
   const { shop, product } = await managedShop(20);
   const seller = await shop.hire('salesman');

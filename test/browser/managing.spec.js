@@ -1,3 +1,4 @@
+import { MINUTE } from '../support/clock.js';
 import { newEmail, newUser, PASSWORD, shopWith } from '../support/shop.js';
 import { expect, test } from './fixtures.js';
 
@@ -50,6 +51,51 @@ test('a delivery in cases, with a product added midway; a double tap stops at Re
   await app.tap('Confirm delivery');
   await expect(app.button(/^Corona Extra 6 /)).toBeVisible();
   await expect(app.button(/^Jameson Irish Whiskey 123 /)).toBeVisible();
+});
+
+test('Stock links to a delivery that is not confirmed', async ({ server, device }) => {
+  const { shop } = await shopWith(server, 0);
+  const app = await device(shop.owner);
+  await app.tab('Stock');
+  await app.tap('Receive');
+  await app.fill({ 'Received Jameson': '24' });
+  await app.tap(/^Back$/);
+
+  await app.tap('Continue the delivery');
+
+  await expect(app.field('Received Jameson')).toHaveValue('24');
+});
+
+test('a missing case size marks the Per case field as invalid', async ({ server, device }) => {
+  const { shop } = await shopWith(server, 0);
+  const app = await device(shop.owner);
+  await app.tab('Stock');
+  await app.tap('Receive');
+
+  await app.tap('Cases of Jameson');
+  await app.page.keyboard.type('5');
+
+  await expect(app.field('Per case')).toHaveAttribute('aria-invalid', 'true');
+});
+
+test('Review lets a count include a delivery that was confirmed after it', async ({
+  server,
+  device,
+}) => {
+  const { shop, product } = await shopWith(server, 10);
+  const app = await device(shop.owner);
+  await app.tab('Stock');
+  await app.tap('Count');
+  await app.fill({ 'Counted Jameson': '34' });
+  server.clock.advance(MINUTE);
+  await shop.receive(product, 24);
+
+  await app.tap('Review count');
+  await app.choose('Yes, it did');
+  await app.tap('Confirm count');
+  await app.sees('The count is saved');
+
+  expect(await shop.onHand(product)).toBe(34);
 });
 
 test('negative stock is flagged until it is counted, with a note in its history', async ({

@@ -18,6 +18,33 @@ test('a double tap on Complete sale sells once and leaves the receipt up', async
   expect(await shop.onHand(product)).toBe(11);
 });
 
+test('a double tap on Complete sale in the cart sheet does not switch tabs', async ({
+  server,
+  device,
+}) => {
+  const { shop } = await shopWith(server, 12);
+  const app = await device(shop.owner);
+  await app.tap('Jameson');
+  await app.tap(/Edit.cart/);
+
+  await app.button('Complete sale').dblclick({ delay: 40 });
+
+  await expect(app.page.getByRole('tab', { name: 'Sell', selected: true })).toBeVisible();
+});
+
+test('the last sale can be voided from My sales', async ({ server, device }) => {
+  const { shop } = await shopWith(server, 12);
+  const app = await device(shop.owner);
+  await sellOne(app);
+
+  await app.tap('Open My sales');
+  await app.tap('Void sale');
+  await app.sees('Void this sale?');
+  await app.tap('Void sale');
+
+  await expect(app.group('Total $0.00')).toBeVisible();
+});
+
 test('the app restarts with no connection, and keeps its queue, cart and count', async ({
   server,
   device,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 const DOUBLE_TAP_MS = 500;
 
-/** Briefly covers the buttons beside it, which have appeared under a thumb that may tap again. */
+/** Blocks touches on its parent for DOUBLE_TAP_MS after mounting, to absorb a second tap. */
 export default function DoubleTapGuard() {
   const [isFresh, setFresh] = useState(true);
   useEffect(() => {

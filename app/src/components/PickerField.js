@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { Keyboard, View } from 'react-native';
-import { fold } from '../services/catalogue/search.js';
+import { createChoiceSearch } from '../utils/choiceSearch.js';
 import Card from './Card.js';
 import CardList from './CardList.js';
 import ListRow, { ChoiceRow } from './ListRow.js';
@@ -13,11 +13,7 @@ import { FieldError } from './TextField.js';
 /** One of a long list of `{ value, label, detail }`, picked in a sheet with a search field. */
 export default function PickerField({ label, choices, value, error, onChange }) {
   const [query, setQuery] = useState(null);
-  const words = useMemo(
-    () => choices.map((choice) => fold(Object.values(choice).join(' '))),
-    [choices],
-  );
-  const wanted = fold(query ?? '').split(' ');
+  const searchChoices = useMemo(() => createChoiceSearch(choices), [choices]);
   const chosen = choices.find((choice) => choice.value === value)?.label ?? (value || 'Choose');
 
   function open() {
@@ -47,7 +43,7 @@ export default function PickerField({ label, choices, value, error, onChange }) 
             <SearchField label="Search" value={query} onChangeText={setQuery} />
           </ListTools>
           <CardList
-            items={choices.filter((_, i) => wanted.every((word) => words[i].includes(word)))}
+            items={searchChoices(query)}
             renderRow={(choice) => (
               <ChoiceRow
                 title={choice.label}

@@ -1,10 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { useTill } from '../context/TillContext.js';
+import { useMay, useTill } from '../context/TillContext.js';
 import CardList from './CardList.js';
 import { EmptyState } from './States.js';
 
 /** The rows of a `useProductSearch`. `nothing` is what to say when the filter alone leaves none. */
-export default function ProductList({ listing, nothing = 'No products here', listRef, ...props }) {
+export default function ProductList({
+  listing,
+  nothing = 'No products here',
+  offersAddProduct,
+  listRef,
+  ...props
+}) {
   const { sync } = useTill();
   const ownRef = useRef(null);
   const list = listRef ?? ownRef;
@@ -15,11 +22,7 @@ export default function ProductList({ listing, nothing = 'No products here', lis
   }, [list, listing.listKey]);
 
   const empty = listing.query ? (
-    <EmptyState
-      icon="magnify"
-      title="No products match"
-      message="Check the spelling, or try fewer words or another filter."
-    />
+    <NoMatchState offersAddProduct={offersAddProduct} />
   ) : (
     <EmptyState
       icon="bottle-wine-outline"
@@ -36,6 +39,25 @@ export default function ProductList({ listing, nothing = 'No products here', lis
       empty={empty}
       onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y > 0)}
       onRefresh={() => sync.run().then(listing.relist)}
+    />
+  );
+}
+
+function NoMatchState({ offersAddProduct }) {
+  const navigation = useNavigation();
+  const canAddProduct = useMay('editProducts');
+  const addAction = {
+    kind: 'tonal',
+    icon: 'plus',
+    label: 'Add a new product',
+    onPress: () => navigation.navigate('ProductEditor'),
+  };
+  return (
+    <EmptyState
+      icon="magnify"
+      title="No products match"
+      message="Check the spelling, or try fewer words or another filter."
+      action={offersAddProduct && canAddProduct && addAction}
     />
   );
 }

@@ -29,7 +29,7 @@ export default function JoinForm({ intro, onJoined, children }) {
         hint={`It has 8 digits, and is in the invite sent to ${email}.`}
         {...form.field('code', 'submit')}
       />
-      <MainAction kind="tonal" label="Send a new code" action={resend} />
+      <MainAction kind="text" label="Send a new code" action={resend} />
       {children}
     </Page>
   );

@@ -80,7 +80,7 @@ function ExistingProduct({ productId }) {
   const product = useTillValue(({ catalogue }) => catalogue.product(productId));
 
   async function send(changes, news) {
-    const updatedAt = isoTime(till.clock.stamp());
+    const updatedAt = isoTime(till.clock.createTimestamp());
     const stored = await till.change((backend) =>
       backend.changeProduct(productId, { ...changes, updatedAt }),
     );
@@ -99,7 +99,7 @@ function ExistingProduct({ productId }) {
     save: ({ openingStock, ...fields }) => send(changedFields(fields, product), 'saved'),
   });
   const archive = useAction(async () => {
-    if (product.archived) await send({ archived: false }, 'is back on sale');
+    if (product.archived) await send({ archived: false }, 'can be sold again');
     else if (await ask(ARCHIVE)) await send({ archived: true }, 'archived');
   });
 
@@ -109,7 +109,7 @@ function ExistingProduct({ productId }) {
       <ProductFields form={form} />
       <MainAction
         kind={product?.archived ? 'tonal' : 'caution'}
-        label={product?.archived ? 'Put back on sale' : 'Archive product'}
+        label={product?.archived ? 'Sell this again' : 'Archive product'}
         action={archive}
         explain={stockFailure}
       />

@@ -33,7 +33,7 @@ export default function ProductFields({ form, stockLabel }) {
       <View>
         <TextField
           label="Brand"
-          placeholder="Jameson"
+          hint="Such as Jameson"
           autoCapitalize="words"
           autoCorrect={false}
           {...form.field('brand', 'name')}
@@ -48,7 +48,7 @@ export default function ProductFields({ form, stockLabel }) {
       </View>
       <TextField
         label="Name"
-        placeholder="Irish Whiskey"
+        hint="Such as Irish Whiskey"
         autoCapitalize="words"
         autoCorrect={false}
         {...form.field('name', 'sizeMl')}
@@ -91,7 +91,7 @@ export default function ProductFields({ form, stockLabel }) {
         {stockLabel && (
           <TextField
             label={stockLabel}
-            hint="Bottles or cans, not cases"
+            hint="Optional. Bottles or cans, not cases"
             inputMode="numeric"
             style={pair.half}
             {...form.field('openingStock', 'reorderLevel')}
@@ -99,7 +99,7 @@ export default function ProductFields({ form, stockLabel }) {
         )}
         <TextField
           label="Reorder level"
-          hint="Shows Low below this"
+          hint="Optional. Stock under this shows as Low"
           inputMode="numeric"
           style={pair.half}
           {...form.field('reorderLevel', 'barcode')}

@@ -11,7 +11,7 @@ import { useShop, useTillValue } from '../../context/TillContext.js';
 import { useProductSearch } from '../../hooks/useProductSearch.js';
 
 const SHELVES = [
-  { value: false, label: 'On sale' },
+  { value: false, label: 'Selling' },
   { value: true, label: 'Archived' },
 ];
 

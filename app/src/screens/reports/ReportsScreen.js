@@ -5,6 +5,7 @@ import Page from '../../components/Page.js';
 import { EmptyState, QueryState } from '../../components/States.js';
 import { useTillValue } from '../../context/TillContext.js';
 import { useServer } from '../../hooks/useServer.js';
+import { timeText } from '../../utils/dates.js';
 import { plural } from '../../utils/words.js';
 import ExportButton from './ExportButton.js';
 import PeriodPicker from './PeriodPicker.js';
@@ -42,7 +43,10 @@ export default function ReportsScreen() {
         <>
           <Notice
             tone="low"
-            text={report.error && 'These figures may be out of date.'}
+            text={
+              report.error &&
+              `Could not update. These figures are from ${timeText(report.dataUpdatedAt)}.`
+            }
             action={{ label: 'Try again', onPress: report.refetch }}
           />
           <Notice

@@ -9,11 +9,11 @@ import { useTillValue } from '../../context/TillContext.js';
 import { useVoid } from './useVoid.js';
 import WaitingSalesNotice from './WaitingSalesNotice.js';
 
-/** Keeps Void within reach for its 10 minutes. */
-export default function LastSaleBar() {
+/** Shows the last sale with a Void button during the void window, and `fallback` otherwise. */
+export default function LastSaleBar({ fallback = <WaitingSalesNotice style={styles.waiting} /> }) {
   const { sale } = useTillValue(({ sales }) => ({ sale: sales.last() }));
   const voiding = useVoid(sale);
-  if (!voiding.timeLeft) return <WaitingSalesNotice style={styles.waiting} />;
+  if (!voiding.timeLeft) return fallback;
 
   return (
     <Line style={styles.bar}>
@@ -22,7 +22,7 @@ export default function LastSaleBar() {
           Last sale {formatMoney(saleTotal(sale.lines), sale)}
         </Text>
         <Text size="caption" tone="quiet" figures>
-          {voiding.timeLeft} left to undo it
+          Mistake? {voiding.timeLeft} left to void it
         </Text>
       </View>
       <ActionButton

@@ -9,13 +9,14 @@ import Page from '../../components/Page.js';
 import { EmptyState } from '../../components/States.js';
 import Text from '../../components/Text.js';
 import { gap, palette } from '../../constants/theme.js';
-import { useShop, useTill, useTillValue } from '../../context/TillContext.js';
+import { useMay, useShop, useTill, useTillValue } from '../../context/TillContext.js';
 import { useAction } from '../../hooks/useAction.js';
 import { succeeds } from '../../services/localStore.js';
 import { takingsOf } from '../../services/sales/mySales.js';
 import { refusalOf } from '../../services/sales/saleStatus.js';
 import { byDay } from '../../utils/dates.js';
 import { plural } from '../../utils/words.js';
+import LastSaleBar from './LastSaleBar.js';
 import SaleRow from './SaleRow.js';
 import WaitingSalesNotice from './WaitingSalesNotice.js';
 
@@ -38,6 +39,7 @@ function sectionsOf(recent, shop, now) {
 export default function MySalesScreen() {
   const { sales, queue, clock, sync } = useTill();
   const shop = useShop();
+  const canViewReports = useMay('viewReports');
   const recent = useTillValue(sales.recent);
   const damaged = useTillValue(queue.damagedCount);
   const { link, message } = useTillValue(sync.status);
@@ -56,7 +58,8 @@ export default function MySalesScreen() {
   const header = (
     <>
       <Text size="small" tone="quiet">
-        What you sold on this phone. The totals leave out voided and rejected sales.
+        Only your own sales on this phone.{canViewReports && ' Reports has the whole shop’s.'} You
+        can void your last sale for 10 minutes.
       </Text>
       <Notice
         tone={link === 'offline' ? 'pending' : 'low'}
@@ -90,6 +93,7 @@ export default function MySalesScreen() {
         }
         onRefresh={sync.run}
       />
+      <LastSaleBar fallback={null} />
     </Page>
   );
 }

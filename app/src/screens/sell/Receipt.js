@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
 import { formatMoney } from '@corktally/rules/money';
 import { sizeLabel } from '@corktally/rules/products';
 import { lineTotal, PAYMENT_NAMES, saleTotal } from '@corktally/rules/sales';
@@ -96,7 +97,10 @@ function ReceiptButtons({ sale, onClose }) {
         />
       )}
       <ActionButton label="New sale" onPress={onClose} />
-      <DoubleTapGuard />
+      {/* Full screen, since the cart sheet's Complete sale button is on top of the tab bar. */}
+      <Portal>
+        <DoubleTapGuard />
+      </Portal>
     </View>
   );
 }

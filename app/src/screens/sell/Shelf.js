@@ -80,6 +80,7 @@ export default memo(function Shelf({ ref, onAdd }) {
         <Notice {...scanner.notice} />
       </ListTools>
       <ProductList
+        offersAddProduct
         listing={listing}
         renderRow={(id) => (
           <ShelfRow id={id} refused={refused?.productId === id ? refused : undefined} onAdd={add} />

@@ -5,7 +5,7 @@ import Line from '../../components/Line.js';
 import NumberField from '../../components/NumberField.js';
 import Text from '../../components/Text.js';
 import { FieldError } from '../../components/TextField.js';
-import { corner, gap, measure, palette } from '../../constants/theme.js';
+import { corner, gap, measure, tones } from '../../constants/theme.js';
 import { useTillValue } from '../../context/TillContext.js';
 import { countText, dotted } from '../../utils/words.js';
 import CaseEntry from './CaseEntry.js';
@@ -27,7 +27,7 @@ export default memo(function BatchRow({ draft, productId, rows, autoFocus }) {
   const isCount = draft.mode === 'count';
   const inCases = casesOf === productId;
   const name = productLabel(product);
-  const { value, error } = draft.read(row);
+  const { value, error, invalidPart } = draft.read(row);
   const isEntered = value !== undefined;
   const stockText = isEntered ? `${countText(onHand)} → ` : `${countText(onHand)} in stock`;
   const keys = rows && {
@@ -59,22 +59,17 @@ export default memo(function BatchRow({ draft, productId, rows, autoFocus }) {
             {isCount && isEntered && <DifferenceBadge difference={value - row.expected} />}
           </Line>
         </View>
-        <Pressable
-          role="button"
-          aria-label={`Cases of ${name}`}
-          aria-expanded={inCases}
+        <CasesButton
+          productName={name}
+          isExpanded={inCases}
           onPress={() => setCasesOf(inCases ? null : productId)}
-          style={({ pressed }) => [styles.cases, (pressed || inCases) && styles.pressed]}
-        >
-          <Text size="small" weight="strong" tone="brand" maxFontSizeMultiplier={1.2}>
-            Cases
-          </Text>
-        </Pressable>
+        />
         <NumberField
           ref={field}
           label={`${isCount ? 'Counted' : 'Received'} ${name}`}
           value={row?.text ?? ''}
-          invalid={Boolean(error)}
+          placeholder="Units"
+          invalid={Boolean(error) && !(inCases && invalidPart)}
           autoFocus={autoFocus}
           onChangeText={(text) => draft.type(productId, text)}
           {...keys}
@@ -83,6 +78,7 @@ export default memo(function BatchRow({ draft, productId, rows, autoFocus }) {
       {inCases && (
         <CaseEntry
           parts={row?.parts ?? { cases: '', perCase: draft.caseSize(productId), loose: '' }}
+          invalidPart={invalidPart}
           onChange={(parts) => draft.typeCases(productId, parts)}
           keys={keys}
         />
@@ -92,18 +88,37 @@ export default memo(function BatchRow({ draft, productId, rows, autoFocus }) {
   );
 });
 
+/** Drawn as a filled pill: as plain text it reads as the label of the input next to it. */
+function CasesButton({ productName, isExpanded, onPress }) {
+  const tone = isExpanded ? 'solid' : 'brand';
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Cases of ${productName}`}
+      aria-expanded={isExpanded}
+      onPress={onPress}
+      style={({ pressed }) => [styles.casesButton, pressed && styles.pressed]}
+    >
+      <Text
+        size="caption"
+        weight="bold"
+        tone={tone}
+        maxFontSizeMultiplier={1.2}
+        style={[styles.casesLabel, { backgroundColor: tones[tone].ground }]}
+      >
+        Cases
+      </Text>
+    </Pressable>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { gap: gap.small, paddingHorizontal: 14, paddingVertical: 12 },
   main: { gap: gap.tiny },
   words: { flex: 1 },
   detail: { flexWrap: 'wrap', columnGap: gap.tiny, rowGap: 0 },
   shrink: { flexShrink: 1 },
-  cases: {
-    minWidth: 52,
-    minHeight: measure.touch,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: corner.field,
-  },
-  pressed: { backgroundColor: palette.tint },
+  casesButton: { minHeight: measure.touch, justifyContent: 'center', marginRight: gap.tiny },
+  casesLabel: { padding: gap.small, borderRadius: corner.card, overflow: 'hidden' },
+  pressed: { opacity: 0.6 },
 });

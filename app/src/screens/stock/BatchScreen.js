@@ -50,10 +50,11 @@ export default function BatchScreen({ navigation, route }) {
     searchField.current.focus();
   });
 
-  const saving = useTillValue(() =>
-    drafts.isFailing() ? 'phone full, draft not saved' : 'draft saved',
-  );
-  useHeader(TITLES[mode], dotted(useShop().name, saving));
+  const draftStatus = useTillValue(() => {
+    if (drafts.isFailing()) return 'phone full, draft not saved';
+    return draft.rows().length > 0 ? 'draft saved' : '';
+  });
+  useHeader(TITLES[mode], dotted(useShop().name, draftStatus));
   useLayoutEffect(
     () => navigation.setOptions({ headerRight: () => <ClearDraftButton draft={draft} /> }),
     [navigation, draft],

@@ -5,12 +5,13 @@ import Text from '../../components/Text.js';
 import { corner, gap, measure, palette } from '../../constants/theme.js';
 
 /** Cases × per case + loose. `keys` are the row's own keyboard props, for after the last field. */
-export default function CaseEntry({ parts, onChange, keys }) {
+export default function CaseEntry({ parts, invalidPart, onChange, keys }) {
   const perCase = useRef(null);
   const loose = useRef(null);
   const part = (name) => ({
     ...keys,
     value: parts[name],
+    invalid: name === invalidPart,
     onChangeText: (text) => onChange({ ...parts, [name]: text }),
   });
 

@@ -32,6 +32,7 @@ export default function HistoryScreen({ navigation, route }) {
   const { catalogue, clock, queue, stock, sync } = useTill();
   const shop = useShop();
   const mayCount = useMay('moveStock');
+  const canEditProduct = useMay('editProducts');
   const { product, onHand, status, flagged } = useTillValue(() => ({
     product: catalogue.product(productId),
     sales: queue.all(),
@@ -65,14 +66,28 @@ export default function HistoryScreen({ navigation, route }) {
             Reorder level {countText(product.reorderLevel)}
           </Text>
         </View>
-        {mayCount && (
-          <ActionButton
-            kind="tonal"
-            label="Count this"
-            onPress={() => navigation.navigate('CountOne', { productId })}
-          />
-        )}
+        <View>
+          {mayCount && (
+            <ActionButton
+              kind="tonal"
+              label="Count this"
+              onPress={() => navigation.navigate('CountOne', { productId })}
+            />
+          )}
+          {canEditProduct && (
+            <ActionButton
+              kind="text"
+              label="Edit product"
+              onPress={() => navigation.navigate('ProductEditor', { productId })}
+            />
+          )}
+        </View>
       </Line>
+      {!flagged && (
+        <Text size="small" tone="quiet">
+          Wrong number? {mayCount ? 'Tap Count this.' : 'Ask a manager to count it.'}
+        </Text>
+      )}
       <Notice
         text={
           flagged &&

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { parseWholeNumber } from '@corktally/rules/typedNumbers';
 import Badge from '../../components/Badge.js';
 import Notice from '../../components/Notice.js';
 import ProductRow from '../../components/ProductRow.js';
@@ -6,7 +7,7 @@ import Segments from '../../components/Segments.js';
 import { gap } from '../../constants/theme.js';
 import { useTill } from '../../context/TillContext.js';
 import { momentText } from '../../utils/dates.js';
-import { countText, signedText } from '../../utils/words.js';
+import { countText, dotted, plural, signedText } from '../../utils/words.js';
 import DifferenceBadge from './DifferenceBadge.js';
 
 const ANSWERS = [
@@ -16,6 +17,14 @@ const ANSWERS = [
 
 const arrow = (from, to) => `${countText(from)} → ${countText(to)}`;
 
+/** Returns text such as '5 cases × 24 + 3', or '' for a row that was not entered in cases. */
+function formatCases({ parts }) {
+  const caseCount = parts && parseWholeNumber(parts.cases);
+  if (!caseCount) return '';
+  const looseSuffix = parseWholeNumber(parts.loose) ? ` + ${parts.loose}` : '';
+  return `${plural(caseCount, 'case')} × ${parts.perCase}${looseSuffix}`;
+}
+
 export function DeliveredRow({ row, draft }) {
   const { clock } = useTill();
   const { product, qty, onHand, after, countedSince, countedAt, included } = row;
@@ -23,7 +32,7 @@ export function DeliveredRow({ row, draft }) {
     <>
       <ProductRow
         product={product}
-        detail={arrow(onHand, after)}
+        detail={dotted(arrow(onHand, after), formatCases(row))}
         badge={<Badge tone="brand" label={signedText(qty)} />}
       />
       {countedSince && (
@@ -55,15 +64,33 @@ function sinceText({ soldSince, receivedSince, countedSince, after }) {
   return moves.length > 0 && `${moves.join(' and ')} since. Stock will be ${countText(after)}.`;
 }
 
-export function CountedRow({ row }) {
+export function CountedRow({ row, draft }) {
+  const { product, qty, expected, receivedSince, countedSince, includedDeliveryQty = 0 } = row;
+  const canIncludeDelivery =
+    receivedSince > 0 && !countedSince && qty + includedDeliveryQty >= receivedSince;
+  const question = `Did your count include the ${countText(receivedSince)} received?`;
+
   return (
     <>
       <ProductRow
-        product={row.product}
-        detail={arrow(row.expected, row.qty)}
-        badge={<DifferenceBadge difference={row.qty - row.expected} />}
+        product={product}
+        detail={arrow(expected, qty)}
+        badge={<DifferenceBadge difference={qty - expected} />}
       />
       <Notice tone="pending" text={sinceText(row)} style={styles.aside} />
+      {canIncludeDelivery && (
+        <View style={styles.aside}>
+          <Notice tone="low" icon="help-circle-outline" text={question} />
+          <Segments
+            label={question}
+            choices={ANSWERS}
+            value={includedDeliveryQty > 0}
+            onChange={(isIncluded) =>
+              draft.setIncludedDeliveryQty(product.id, isIncluded ? receivedSince : 0)
+            }
+          />
+        </View>
+      )}
     </>
   );
 }

@@ -7,7 +7,7 @@ import MainAction from '../../components/MainAction.js';
 import Notice from '../../components/Notice.js';
 import Page from '../../components/Page.js';
 import TextField from '../../components/TextField.js';
-import { useShop, useTillValue } from '../../context/TillContext.js';
+import { useIsOffline, useShop, useTillValue } from '../../context/TillContext.js';
 import { useHeader } from '../../hooks/useHeader.js';
 import { useServer } from '../../hooks/useServer.js';
 import { shelfOrder } from '../../services/catalogue/search.js';
@@ -53,6 +53,7 @@ export default function ReviewScreen({ navigation, route }) {
   const { Row, noteLabel, figures, sections } = MODES[mode];
   const name = BATCH_NAMES[mode];
   const shop = useShop();
+  const isOffline = useIsOffline();
   const draft = useBatchDraft(mode);
   const preview = useServer(['review', mode], draft.preview);
   const confirm = useConfirmBatch(draft, {
@@ -74,6 +75,13 @@ export default function ReviewScreen({ navigation, route }) {
         text={
           preview.data?.recorded &&
           `This ${name} already got through. Confirm will not save it twice.`
+        }
+      />
+      <Notice
+        tone="low"
+        text={
+          isOffline &&
+          `Stock has not changed yet. Your ${name} is kept on this phone, to confirm when you are online.`
         }
       />
       <TextField label={noteLabel} value={draft.note()} onChangeText={draft.setNote} />

@@ -15,6 +15,7 @@ import { useMay, useTill, useTillValue } from '../../context/TillContext.js';
 import { useProductSearch } from '../../hooks/useProductSearch.js';
 import { useIsCramped } from '../../hooks/useRoom.js';
 import { countText, plural } from '../../utils/words.js';
+import UnconfirmedBatchNotice from './UnconfirmedBatchNotice.js';
 
 const NO_SUMMARY = { all: 0, low: 0, out: 0, flagged: 0 };
 
@@ -74,18 +75,25 @@ export default function StockScreen({ navigation }) {
         <Chips label="Show" choices={filters} value={filter} onChange={setFilter} />
       </ListTools>
       <ProductList
+        offersAddProduct
         listing={listing}
         nothing={filter === 'all' ? undefined : `Nothing is ${filter}`}
         renderRow={(id) => <StockRow id={id} />}
       />
-      {/* Below the list, so that its arrival with a sync moves no row. */}
+      {/* Below the list, so that a notice that appears after a sync shifts no row. */}
+      {mayMoveStock && !isCramped && (
+        <>
+          <UnconfirmedBatchNotice mode="receive" style={styles.notice} />
+          <UnconfirmedBatchNotice mode="count" style={styles.notice} />
+        </>
+      )}
       <Notice
         text={
           summary.flagged > 0 &&
           `${plural(summary.flagged, 'product has', 'products have')} negative stock`
         }
         action={mayMoveStock && countFlagged}
-        style={styles.flag}
+        style={styles.notice}
       />
     </Page>
   );
@@ -119,5 +127,5 @@ const styles = StyleSheet.create({
   actions: { marginBottom: 6 },
   badges: { alignItems: 'flex-end', gap: 2 },
   half: { flex: 1 },
-  flag: { marginHorizontal: gap.medium, marginVertical: gap.small },
+  notice: { marginHorizontal: gap.medium, marginVertical: gap.tiny },
 });

@@ -31,15 +31,19 @@ export function correctRowTimestamps(drafts, correctTimestamp) {
   }
 }
 
-/** Cases × per case + loose, as `{ text }` for the row's field, or `{ text: '', error }`. */
-export function caseTotal({ cases, perCase, loose }) {
-  if (!cases.trim() && !loose.trim()) return { text: '' };
-  const [boxes, each, extra] = [cases, perCase, loose].map((text) =>
-    parseWholeNumber(text.trim() || '0'),
-  );
-  if ([boxes, each, extra].includes(null)) return { text: '', error: 'Use whole numbers' };
-  if (boxes > 0 && each === 0) return { text: '', error: 'Enter how many are in a case' };
-  return { text: String(boxes * each + extra) };
+/** Returns cases × perCase + loose as `{ text }`, or `{ text: '', error, invalidPart }`. */
+function calculateCaseTotal(parts) {
+  if (!parts.cases.trim() && !parts.loose.trim()) return { text: '' };
+
+  const numbers = {};
+  for (const [name, text] of Object.entries(parts)) {
+    numbers[name] = parseWholeNumber(text.trim() || '0');
+    if (numbers[name] === null) return { text: '', error: 'Use whole numbers', invalidPart: name };
+  }
+  const { cases, perCase, loose } = numbers;
+  if (cases > 0 && perCase === 0)
+    return { text: '', error: 'Enter how many are in a case', invalidPart: 'perCase' };
+  return { text: String(cases * perCase + loose) };
 }
 
 /** With `onlyProductId`, this is that product's own "Count this" draft. */
@@ -71,10 +75,10 @@ export function openBatchDraft(
     putRow(startedHead().id, productId, entry && { ...entry, ...moment });
   }
 
-  /** A row's `{ value }` or `{ error }`; empty if it is blank. */
+  /** Returns a row's `{ value }` or `{ error, invalidPart }`, or `{}` if it is blank. */
   function read(entry) {
-    const error = entry?.parts && caseTotal(entry.parts).error;
-    if (error) return { error };
+    const { error, invalidPart } = entry?.parts ? calculateCaseTotal(entry.parts) : {};
+    if (error) return { error, invalidPart };
     return entry?.text.trim() ? parseQuantity(entry.text, BATCH_QTY[mode]) : {};
   }
 
@@ -84,7 +88,8 @@ export function openBatchDraft(
     if (!readBuckets.has(bucket)) {
       const rows = Object.entries(bucket).map(([productId, entry]) => {
         const { value, error } = read(entry);
-        return { ...entry, productId, qty: value, error };
+        const qty = entry.includedDeliveryQty ? value - entry.includedDeliveryQty : value;
+        return { ...entry, productId, qty, error };
       });
       readBuckets.set(
         bucket,
@@ -119,12 +124,20 @@ export function openBatchDraft(
       }
       const wasBlank = !row(productId)?.text;
       if (wasBlank) enter(productId, undefined);
-      enter(productId, { text: caseTotal(parts).text, parts });
+      enter(productId, { text: calculateCaseTotal(parts).text, parts });
     },
 
     /** Answers whether the count made at `countedAt` included this delivery row. */
     answer(productId, countedAt, included) {
       putRow(head().id, productId, { ...row(productId), answer: { countedAt, included } });
+    },
+
+    /**
+     * Records that a counted row includes `qty` units of a delivery confirmed after it. They are
+     * subtracted from the row, since the server adds later deliveries on top of a count.
+     */
+    setIncludedDeliveryQty(productId, qty) {
+      putRow(head().id, productId, { ...row(productId), includedDeliveryQty: qty });
     },
 
     /** Ends this draft. Any `rows` given start the next one. */
