@@ -15,7 +15,8 @@ import { brandsLike } from '../../services/catalogue/search.js';
 /** The fields of the product form. With a `stockLabel`, it also asks how many there are. */
 export default function ProductFields({ form, stockLabel }) {
   const { brand, category, sizeMl, salePrice, costPrice } = form.values;
-  const products = useTillValue(({ catalogue }) => catalogue.all());
+  const isNewProduct = Boolean(stockLabel);
+const products = useTillValue(({ catalogue }) => catalogue.all());
   const brands = useMemo(() => brandsLike(products, brand), [products, brand]);
   const pair = useIsNarrow() ? {} : { row: styles.pair, half: styles.half };
   const sizes = CATEGORY_LOOKS[category].sizes.map((ml) => ({
@@ -33,7 +34,7 @@ export default function ProductFields({ form, stockLabel }) {
       <View>
         <TextField
           label="Brand"
-          hint="Such as Jameson"
+          hint={isNewProduct && 'Such as Jameson'}
           autoCapitalize="words"
           autoCorrect={false}
           {...form.field('brand', 'name')}
@@ -48,7 +49,7 @@ export default function ProductFields({ form, stockLabel }) {
       </View>
       <TextField
         label="Name"
-        hint="Such as Irish Whiskey"
+        hint={isNewProduct && 'Such as Irish Whiskey'}
         autoCapitalize="words"
         autoCorrect={false}
         {...form.field('name', 'sizeMl')}

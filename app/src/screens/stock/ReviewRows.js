@@ -7,7 +7,7 @@ import Segments from '../../components/Segments.js';
 import { gap } from '../../constants/theme.js';
 import { useTill } from '../../context/TillContext.js';
 import { momentText } from '../../utils/dates.js';
-import { countText, dotted, plural, signedText } from '../../utils/words.js';
+import { countText, plural, signedText } from '../../utils/words.js';
 import DifferenceBadge from './DifferenceBadge.js';
 
 const ANSWERS = [
@@ -32,7 +32,7 @@ export function DeliveredRow({ row, draft }) {
     <>
       <ProductRow
         product={product}
-        detail={dotted(arrow(onHand, after), formatCases(row))}
+        detail={`${arrow(onHand, after)}\n${formatCases(row)}`.trim()}
         badge={<Badge tone="brand" label={signedText(qty)} />}
       />
       {countedSince && (
