@@ -43,6 +43,8 @@ export function openDatabase(databaseUrl, log) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: 20,
+    // Statements issued together on one connection share a round trip, and still run in order.
+    pipeline: true,
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 300_000,
     // Tills waiting behind one shop's restore must not use up the other shops' connections.
@@ -75,3 +77,7 @@ export function openDatabase(databaseUrl, log) {
 
 /** One array for each key, to bind to `unnest`. */
 export const columnsOf = (records, keys) => keys.map((key) => records.map((record) => record[key]));
+
+/** Selects a timestamptz `column` as ISO 8601 text. In large results, Date objects dominate the cost. */
+export const selectAsIsoText = (column) =>
+  `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS ${column}`;

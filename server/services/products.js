@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { grouped } from '@corktally/rules/fields';
 import { LIMITS } from '@corktally/rules/limits';
 import { can } from '@corktally/rules/permissions';
+import { selectAsIsoText } from '../config/database.js';
 import { noteHistory } from './productHistory.js';
 import { againstRule, badInput } from './Refusal.js';
 import { changesSince, writeToShop } from './shopVersion.js';
@@ -19,7 +20,7 @@ const FIELDS = [
   'barcode',
 ];
 const OPEN_COLUMNS = `id, shop_id, brand, name, category, size_ml, sale_price, reorder_level,
-  barcode, archived, updated_at`;
+  barcode, archived, ${selectAsIsoText('updated_at')}`;
 const ALL_COLUMNS = `${OPEN_COLUMNS}, cost_price`;
 
 const valuesOf = (product) => FIELDS.map((field) => product[field] ?? null);
@@ -81,7 +82,7 @@ async function requireRepeat({ tx, shopId }, stored, fields, openingStock) {
 export function changeProduct(deps, actor, id, { updatedAt, ...changes }) {
   return writeToShop(deps, actor, async (write) => {
     const stored = await findProduct(write.tx, id);
-    if (updatedAt && new Date(updatedAt) < stored.updatedAt) return stored;
+    if (updatedAt && Date.parse(updatedAt) < Date.parse(stored.updatedAt)) return stored;
 
     const changed = { ...stored, ...changes };
     const product = await write.tx.row(

@@ -16,23 +16,27 @@ const rejected = (id, message) => ({ id, syncState: 'rejected', message });
 /** Records each sale once, and gives each its own result, in order. */
 export function recordSales(deps, actor, { deviceId, sales }) {
   const checked = sales.map((sale) => checkInput(saleInput, sale));
+  const validSales = checked.flatMap(({ value }) => value ?? []);
   const ids = sales.map(idOf);
 
   return writeToShop(deps, actor, async (write) => {
+    const [recordedSales, pricedSales] = await Promise.all([
+      findSales(write.tx, ids),
+      withTerms(write, validSales),
+    ]);
+
     const results = new Map();
-    for (const sale of await findSales(write.tx, ids)) {
-      const ours = sale.shopId === write.shopId;
+    for (const sale of recordedSales) {
+      const isInShop = sale.shopId === write.shopId;
       results.set(
         sale.id,
-        ours ? synced(sale) : rejected(sale.id, 'This sale belongs to another shop'),
+        isInShop ? synced(sale) : rejected(sale.id, 'This sale belongs to another shop'),
       );
     }
 
-    const unrecorded = checked.flatMap(({ value }) =>
-      value && !results.has(value.id) ? value : [],
-    );
     const accepted = [];
-    for (const sale of await withTerms(write, unrecorded)) {
+    const newSales = pricedSales.filter((sale) => !results.has(sale.id));
+    for (const sale of newSales) {
       // One request may hold the same sale twice.
       if (results.get(sale.id)?.syncState === 'synced') continue;
       const problem = problemWith(sale.lines);
@@ -106,7 +110,8 @@ function problemWith(lines) {
 
 async function insertSales(write, deviceId, sales) {
   const lines = sales.flatMap((sale) => sale.lines);
-  await write.tx.rows(
+  const movements = sales.flatMap((sale) => movementsOfSale('sale', sale));
+  const salesInserted = write.tx.rows(
     `WITH heads AS (
        INSERT INTO sales (shop_id, user_id, device_id, received_at, version,
                           id, at, payment_method, total)
@@ -128,8 +133,5 @@ async function insertSales(write, deviceId, sales) {
       ...columnsOf(lines, ['brand', 'qty', 'unitPrice', 'unitCost']),
     ],
   );
-  await appendMovements(
-    write,
-    sales.flatMap((sale) => movementsOfSale('sale', sale)),
-  );
+  await Promise.all([salesInserted, appendMovements(write, movements)]);
 }

@@ -18,7 +18,10 @@ export async function diffSnapshot(deps, tx, backup) {
   for (const table of ['snapshot_records', 'database_only', 'snapshot_only']) {
     await tx.rows(`CREATE TEMPORARY TABLE ${table} (id uuid, version bigint) ON COMMIT DROP`);
   }
-  for await (const { rows } of readSnapshot(deps, backup, ['sales', 'stock_batches'])) {
+  for await (const { table, rows } of readSnapshot(deps, backup)) {
+    // Batches and sales precede sale_lines, so most of the file does not have to be read.
+    if (table === 'sale_lines') break;
+    if (table !== 'stock_batches' && table !== 'sales') continue;
     await tx.rows('INSERT INTO snapshot_records SELECT * FROM unnest($1::uuid[], $2::bigint[])', [
       rows.map((row) => row.id),
       rows.map((row) => row.void_version ?? row.version),

@@ -14,7 +14,7 @@ const FORMAT = 'corktally-backup';
 const FORMAT_VERSION = 1;
 const ROWS_PER_LINE = 250;
 
-/** In an order that their foreign keys allow inserting. */
+/** In foreign-key order. diffSnapshot relies on batches and sales preceding sale_lines. */
 const TABLES = [
   'products',
   'stock_levels',
@@ -66,8 +66,8 @@ export async function writeSnapshot(tx, settings, backup) {
   return (await stat(path)).size;
 }
 
-/** Yields `{ table, rows }` for `tables`. A corrupt or truncated file throws, possibly at its end. */
-export async function* readSnapshot({ settings, log }, backup, tables = TABLES) {
+/** Yields `{ table, rows }` in the order of TABLES. A corrupt or truncated file throws, possibly at its end. */
+export async function* readSnapshot({ settings, log }, backup) {
   const lines = split('\n');
   const unzip = createGunzip({ chunkSize: 128 * 1024 });
   // A failure anywhere in the pipeline also reaches the loop below, through its last stream.
@@ -78,8 +78,7 @@ export async function* readSnapshot({ settings, log }, backup, tables = TABLES) 
     let previousLine;
     for await (const line of lines) {
       if (previousLine === undefined) requireHeader(JSON.parse(line), backup);
-      else if (tables.some((table) => line.startsWith(`{"table":"${table}"`)))
-        yield JSON.parse(line);
+      else if (line !== LAST_LINE) yield JSON.parse(line);
       previousLine = line;
     }
     if (previousLine !== LAST_LINE)

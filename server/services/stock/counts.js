@@ -6,7 +6,7 @@ import { withStanding } from './levels.js';
 /** Records "at this moment, the shelf held N" for each item, and adjusts those that differ. */
 export async function applyCount(write, { id, note, items }) {
   const { tx, shopId, version, now } = write;
-  const rows = await atFreeMoments(write, await withStanding(tx, shopId, items, now));
+  const rows = await breakTimestampTies(write, await withStanding(tx, shopId, items, now));
 
   // The adjustments go first, or the ledger would take each for late against its own count.
   await appendMovements(
@@ -36,24 +36,31 @@ export async function applyCount(write, { id, note, items }) {
   );
 }
 
-/** A shelf cannot hold two numbers at once, so a count that ties another follows it by 1 ms. */
-async function atFreeMoments(write, rows) {
-  const { tx, shopId } = write;
-  const ties = await tx.rows(
-    `SELECT item.product_id FROM unnest($2::uuid[], $3::timestamptz[]) AS item (product_id, at)
-     CROSS JOIN LATERAL (
-       SELECT FROM stock_counts c
-       WHERE c.shop_id = $1 AND c.product_id = item.product_id AND c.at = item.at LIMIT 1
-     ) tie`,
-    [shopId, ...columnsOf(rows, ['productId', 'at'])],
-  );
-  if (ties.length === 0) return rows;
+/** Moves each row whose `at` equals that of a recorded count of its product 1 ms later. */
+async function breakTimestampTies(write, rows) {
+  const tiedIds = await findTiedProductIds(write, rows);
+  if (tiedIds.size === 0) return rows;
 
-  const tied = new Set(ties.map((tie) => tie.productId));
-  const later = { ...write, now: shifted(write.now, 1) };
-  const items = rows
-    .filter((row) => tied.has(row.productId))
+  const now = shifted(write.now, 1);
+  const shiftedItems = rows
+    .filter((row) => tiedIds.has(row.productId))
     .map((row) => ({ ...row, at: shifted(row.at, 1).toISOString() }));
-  const moved = await atFreeMoments(later, await withStanding(tx, shopId, items, later.now));
-  return rows.filter((row) => !tied.has(row.productId)).concat(moved);
+  const shiftedRows = await withStanding(write.tx, write.shopId, shiftedItems, now);
+  const untiedRows = rows.filter((row) => !tiedIds.has(row.productId));
+  return untiedRows.concat(await breakTimestampTies({ ...write, now }, shiftedRows));
+}
+
+async function findTiedProductIds({ tx, shopId }, rows) {
+  const candidates = rows.filter((row) => row.lastCountedAt >= row.at);
+  // ORDER BY makes the planner use the primary key even when the table's statistics are stale.
+  const ties = await tx.rows(
+    `SELECT product_id FROM unnest($2::uuid[], $3::timestamptz[]) AS item (product_id, at)
+     WHERE item.at = (
+       SELECT c.at FROM stock_counts c
+       WHERE c.shop_id = $1 AND c.product_id = item.product_id AND c.at >= item.at
+       ORDER BY c.at LIMIT 1
+     )`,
+    [shopId, ...columnsOf(candidates, ['productId', 'at'])],
+  );
+  return new Set(ties.map((tie) => tie.productId));
 }

@@ -1,10 +1,10 @@
-import { columnsOf } from '../../config/database.js';
+import { columnsOf, selectAsIsoText } from '../../config/database.js';
 import { badInput } from '../Refusal.js';
 import { changesSince } from '../shopVersion.js';
 import { noLaterThan } from '../time.js';
 
 export async function listLevels({ db, now }, { shopId }, since) {
-  const sql = `SELECT product_id, on_hand, negative_stock, last_counted_at, version
+  const sql = `SELECT product_id, on_hand, negative_stock, ${selectAsIsoText('last_counted_at')}, version
                FROM stock_levels WHERE shop_id = $1 AND version > $2`;
   const { rows, cursor } = await changesSince(db, shopId, since, sql);
   return { levels: rows, cursor, serverTime: now() };

@@ -16,7 +16,7 @@ import { brandsLike } from '../../services/catalogue/search.js';
 export default function ProductFields({ form, stockLabel }) {
   const { brand, category, sizeMl, salePrice, costPrice } = form.values;
   const isNewProduct = Boolean(stockLabel);
-const products = useTillValue(({ catalogue }) => catalogue.all());
+  const products = useTillValue(({ catalogue }) => catalogue.all());
   const brands = useMemo(() => brandsLike(products, brand), [products, brand]);
   const pair = useIsNarrow() ? {} : { row: styles.pair, half: styles.half };
   const sizes = CATEGORY_LOOKS[category].sizes.map((ml) => ({
