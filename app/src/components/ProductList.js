@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
 import { useMay, useTill } from '../context/TillContext.js';
 import CardList from './CardList.js';
 import { EmptyState } from './States.js';
+
+const FIRST_SCREEN_ROW_COUNT = 9;
 
 /** The rows of a `useProductSearch`. `nothing` is what to say when the filter alone leaves none. */
 export default function ProductList({
@@ -10,6 +12,7 @@ export default function ProductList({
   nothing = 'No products here',
   offersAddProduct,
   listRef,
+  renderRow,
   ...props
 }) {
   const { sync } = useTill();
@@ -20,6 +23,13 @@ export default function ProductList({
   useEffect(() => {
     if (scrolled.current) list.current.scrollToOffset({ offset: 0, animated: false });
   }, [list, listing.listKey]);
+
+  // Rows below the first screen update in a low-priority render, so that a keystroke paints sooner.
+  const deferredIds = useDeferredValue(listing.ids);
+  function renderPrioritizedRow(id, index) {
+    const isDeferred = index >= FIRST_SCREEN_ROW_COUNT && index < deferredIds.length;
+    return renderRow(isDeferred ? deferredIds[index] : id);
+  }
 
   const empty = listing.query ? (
     <NoMatchState offersAddProduct={offersAddProduct} />
@@ -36,6 +46,7 @@ export default function ProductList({
       {...props}
       ref={list}
       items={listing.ids}
+      renderRow={renderPrioritizedRow}
       empty={empty}
       onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y > 0)}
       onRefresh={() => sync.run().then(listing.relist)}

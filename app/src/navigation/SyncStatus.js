@@ -1,5 +1,4 @@
-import { Pressable, StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 import Icon from '../components/Icon.js';
 import Line from '../components/Line.js';
 import Text from '../components/Text.js';
@@ -36,7 +35,7 @@ export default function SyncStatus({ onPress }) {
         {icon ? (
           <Icon name={icon} tone={tone} size={16} />
         ) : (
-          <ActivityIndicator size={14} color={tones[tone].ink} aria-hidden />
+          <ActivityIndicator color={tones[tone].ink} aria-hidden style={styles.spinner} />
         )}
         <Text size="caption" weight="bold" tone={tone} maxFontSizeMultiplier={1.3}>
           {label}
@@ -49,5 +48,7 @@ export default function SyncStatus({ onPress }) {
 const styles = StyleSheet.create({
   target: { minHeight: measure.touch, justifyContent: 'center', paddingRight: 12 },
   pressed: { opacity: 0.6 },
+  // Scaled, since iOS supports no numeric size.
+  spinner: { width: 16, height: 16, transform: [{ scale: 0.7 }] },
   pill: { gap: 6, paddingHorizontal: 10, paddingVertical: 7, borderRadius: corner.field },
 });

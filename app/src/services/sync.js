@@ -2,6 +2,7 @@
 import { isOffline } from './BackendError.js';
 
 const INTERVAL_MS = 15_000;
+const REQUEST_DELAY_MS = 100;
 const FIRST_RETRY_MS = 5_000;
 const LONGEST_RETRY_MS = 60_000;
 
@@ -55,9 +56,9 @@ export function createSync(round, changed) {
     run,
     status: () => status,
 
-    /** Asks for a round after the screen has had its turn. */
+    /** Schedules a round after REQUEST_DELAY_MS, so that it does not delay the next paint. */
     request() {
-      if (awake) setTimeout(run, 0);
+      if (awake) setTimeout(run, REQUEST_DELAY_MS);
     },
 
     /**

@@ -1,13 +1,12 @@
+import { memo, useState } from 'react';
 import { formatMoney } from '@corktally/rules/money';
 import { saleTotal } from '@corktally/rules/sales';
-import MainAction from '../../components/MainAction.js';
+import ActionButton from '../../components/ActionButton.js';
+import Notice from '../../components/Notice.js';
 import Segments from '../../components/Segments.js';
 import Text from '../../components/Text.js';
 import { PAYMENT_CHOICES } from '../../constants/choices.js';
 import { useShop, useTill, useTillValue } from '../../context/TillContext.js';
-import { useAction } from '../../hooks/useAction.js';
-
-const explain = (error) => `The sale was not recorded. ${error.message}`;
 
 export function CartTotal() {
   const shop = useShop();
@@ -21,13 +20,14 @@ export function CartTotal() {
   );
 }
 
-export default function Checkout({ onSold }) {
+export default memo(function Checkout({ onSold }) {
   const { cart } = useTill();
   const [paymentMethod, canComplete] = useTillValue(() => [
     cart.current().paymentMethod,
     cart.canComplete(),
   ]);
-  const complete = useAction(async () => onSold(await cart.complete()));
+  // No busy state: the save is local, and cart.complete ignores a concurrent call.
+  const [saveError, setSaveError] = useState(null);
 
   return (
     <>
@@ -37,14 +37,12 @@ export default function Checkout({ onSold }) {
         value={paymentMethod}
         onChange={cart.setPayment}
       />
-      {/* No spinner: the save is local, and done before one could be seen. */}
-      <MainAction
+      <Notice text={saveError && `The sale was not recorded. ${saveError.message}`} />
+      <ActionButton
         label="Complete sale"
-        action={complete}
-        explain={explain}
-        busy={false}
         disabled={!canComplete}
+        onPress={() => cart.complete(onSold).catch(setSaveError)}
       />
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { formatMoney } from '@corktally/rules/money';
@@ -40,8 +40,9 @@ function noticeOf(sale, isOffline) {
 
 export default function Receipt({ saleId, onClose }) {
   const { sale } = useTillValue(({ queue }) => ({ sale: queue.get(saleId) }));
-  const isOffline = useIsOffline();
   const isShort = useIsShort();
+  // The heading and total paint first. The lines and buttons follow in the next render.
+  const showsDetails = useDeferredValue(true, false);
   useBackButton(onClose);
 
   // A receipt left open for days outlasts its sale's place in the queue.
@@ -67,20 +68,33 @@ export default function Receipt({ saleId, onClose }) {
             {dotted(PAYMENT_NAMES[sale.paymentMethod], timeText(sale.at))}
           </Text>
         </View>
-        <Notice {...noticeOf(sale, isOffline)} />
-        <Card>
-          {sale.lines.map((line) => (
-            <ListRow
-              key={line.productId}
-              title={`${line.qty} × ${line.title}`}
-              detail={sizeLabel(line.sizeMl)}
-              value={formatMoney(lineTotal(line), sale)}
-            />
-          ))}
-        </Card>
+        {showsDetails && <ReceiptDetails sale={sale} />}
       </Page>
-      <ReceiptButtons sale={sale} onClose={onClose} />
+      {showsDetails && <ReceiptButtons sale={sale} onClose={onClose} />}
+      {/* Full screen, since the cart sheet's Complete sale button is on top of the tab bar. */}
+      <Portal>
+        <DoubleTapGuard />
+      </Portal>
     </View>
+  );
+}
+
+function ReceiptDetails({ sale }) {
+  const isOffline = useIsOffline();
+  return (
+    <>
+      <Notice {...noticeOf(sale, isOffline)} />
+      <Card>
+        {sale.lines.map((line) => (
+          <ListRow
+            key={line.productId}
+            title={`${line.qty} × ${line.title}`}
+            detail={sizeLabel(line.sizeMl)}
+            value={formatMoney(lineTotal(line), sale)}
+          />
+        ))}
+      </Card>
+    </>
   );
 }
 
@@ -97,10 +111,6 @@ function ReceiptButtons({ sale, onClose }) {
         />
       )}
       <ActionButton label="New sale" onPress={onClose} />
-      {/* Full screen, since the cart sheet's Complete sale button is on top of the tab bar. */}
-      <Portal>
-        <DoubleTapGuard />
-      </Portal>
     </View>
   );
 }

@@ -18,10 +18,10 @@ export default function SellScreen() {
     shelf.current.startOver();
   }, []);
 
-  function onSold(sale) {
+  const showReceipt = useCallback((sale) => {
     Keyboard.dismiss();
     setReceiptId(sale.id);
-  }
+  }, []);
 
   const receipt = receiptId && (
     <Receipt key={receiptId} saleId={receiptId} onClose={startNewSale} />
@@ -30,23 +30,20 @@ export default function SellScreen() {
 
   return (
     <View style={styles.screen}>
-      {/* Hidden, not removed, so that the next sale starts at once. */}
-      <View style={[styles.fill, isCovered && styles.hidden]}>
+      {/* The receipt is an overlay, so that the list keeps its native views and its layout. */}
+      <View style={styles.fill} aria-hidden={isCovered} inert={isCovered}>
         <Shelf ref={shelf} onAdd={closeReceipt} />
-        {!isWide && !receipt && <CartBar onSold={onSold} />}
+        {!isWide && !receipt && <CartBar onSold={showReceipt} />}
       </View>
-      {isWide ? (
-        <View style={styles.pane}>{receipt ?? <CartPane onSold={onSold} />}</View>
-      ) : (
-        receipt
-      )}
+      {isWide && <View style={styles.pane}>{receipt ?? <CartPane onSold={showReceipt} />}</View>}
+      {isCovered && <View style={[StyleSheet.absoluteFill, styles.overlay]}>{receipt}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
+  screen: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
-  hidden: { display: 'none' },
+  overlay: { flexDirection: 'row', justifyContent: 'center', backgroundColor: palette.page },
   pane: { width: measure.cartPane, borderLeftWidth: 1, borderLeftColor: palette.line },
 });

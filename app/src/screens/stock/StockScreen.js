@@ -32,7 +32,7 @@ export default function StockScreen({ navigation }) {
 
   // Going through every product is not worth doing behind another screen.
   const [shown, setShown] = useState(NO_SUMMARY);
-  const summary = useTillValue(() => (isFocused ? stock.summary() : shown));
+  const summary = useTillValue(() => (isFocused ? stock.getSummary() : shown));
   if (summary !== shown) setShown(summary);
 
   const filters = Object.entries({ all: 'All', low: 'Low', out: 'Out' }).map(([value, name]) => ({

@@ -42,7 +42,10 @@ export function useRowFocus(ids, onEnd) {
       register(id, field) {
         fields.set(id, field);
         if (wanted.current === id) goTo(id);
-        return () => fields.delete(id);
+        return () => {
+          // Another row may have taken over this id before a deferred row releases it.
+          if (fields.get(id) === field) fields.delete(id);
+        };
       },
 
       next(id) {

@@ -1,5 +1,6 @@
 import { productTitle } from '@corktally/rules/products';
 import { plainDigits } from '@corktally/rules/typedNumbers';
+import { findByBarcodeKey, findPrefixCandidates } from './searchIndex.js';
 
 // Letters that NFD does not take apart.
 const PLAIN_LETTERS = { ø: 'o', ł: 'l', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe' };
@@ -49,8 +50,7 @@ export function shelfOrder(a, b) {
 }
 
 export function withBarcode(products, text) {
-  const key = barcodeKey(plainDigits(text));
-  return key ? products.filter((product) => product.barcodeKey === key) : [];
+  return findByBarcodeKey(products, barcodeKey(plainDigits(text)));
 }
 
 /**
@@ -66,7 +66,8 @@ export function search(products, text) {
   if (scanned[0]?.barcodeKey.length > 5) return scanned;
 
   const starts = words.map((word) => ` ${word}`);
-  const byStart = products.filter(
+  const candidates = scanned.length > 0 ? products : findPrefixCandidates(products, words[0]);
+  const byStart = candidates.filter(
     (product) =>
       starts.every((start) => product.words.includes(start)) || scanned.includes(product),
   );

@@ -42,7 +42,7 @@ export function createCart({ drafts, queue, account, catalogue, stock, clock, ne
 
   const canComplete = () => current().lines.length > 0 && !current().lines.some(problemWith);
 
-  async function saveSale() {
+  async function saveSale(onSaved) {
     const cartKey = key();
     const { id: cartId, lines, paymentMethod } = current();
     if (!canComplete())
@@ -50,7 +50,7 @@ export function createCart({ drafts, queue, account, catalogue, stock, clock, ne
     const { id: shopId, name: shopName, currency, currencyDecimals } = account.shop();
     const { id: userId, displayName: sellerName } = account.user();
 
-    const sale = await queue.add({
+    const details = {
       id: newId(),
       userId,
       shopId,
@@ -65,10 +65,12 @@ export function createCart({ drafts, queue, account, catalogue, stock, clock, ne
         const { title, sizeMl } = catalogue.product(productId);
         return { productId, qty, unitPrice, title, sizeMl };
       }),
+    };
+    return queue.add(details, (sale) => {
+      drafts.set(cartKey, undefined);
+      onSaved?.(sale);
+      sync.request();
     });
-    drafts.set(cartKey, undefined);
-    sync.request();
-    return sale;
   }
 
   return {
@@ -111,8 +113,11 @@ export function createCart({ drafts, queue, account, catalogue, stock, clock, ne
       });
     },
 
-    /** Saves the sale and empties the cart. A second tap meanwhile gets the same sale. */
-    complete: () => (completing ??= saveSale().finally(() => (completing = null))),
+    /**
+     * Saves the sale and empties the cart. A concurrent call resolves to the same sale.
+     * `onSaved(sale)` runs in the tick that updates the queue and the cart, so React renders once.
+     */
+    complete: (onSaved) => (completing ??= saveSale(onSaved).finally(() => (completing = null))),
 
     /** The app may have stopped between saving a sale and emptying its cart. */
     dropSoldCarts() {

@@ -1,10 +1,13 @@
 /** Stock as this phone shows it: the server's figure, moved by what the figure does not include. */
+import { shallow } from 'zustand/vanilla/shallow';
 import { sumOf } from '@corktally/rules/sales';
 import { stockStatus } from '@corktally/rules/stock';
 import { isoTime } from '../clock.js';
 import { movementsAfter } from '../sales/saleStatus.js';
 
 export function createShownStock({ catalogue, queue }) {
+  let summaryCache;
+
   const unrecorded = (productId, version) =>
     queue.withProduct(productId).flatMap((sale) => movementsAfter(sale, productId, version));
 
@@ -25,20 +28,29 @@ export function createShownStock({ catalogue, queue }) {
     };
   }
 
+  function countByStatus() {
+    const summary = { all: catalogue.active().length, ok: 0, low: 0, out: 0, flagged: 0 };
+    for (const product of catalogue.active()) {
+      const { status, flagged } = standing(product.id);
+      summary[status] += 1;
+      if (flagged) {
+        summary.flagged += 1;
+        summary.flaggedId = product.id;
+      }
+    }
+    return summary;
+  }
+
   return {
     onHand,
     standing,
 
-    /** How many of the products on sale are low, out or flagged as negative. */
-    summary() {
-      const summary = { all: catalogue.active().length, ok: 0, low: 0, out: 0, flagged: 0 };
-      for (const product of catalogue.active()) {
-        const { status, flagged } = standing(product.id);
-        summary[status] += 1;
-        if (flagged)
-          Object.assign(summary, { flagged: summary.flagged + 1, flaggedId: product.id });
-      }
-      return summary;
+    /** Counts the active products that are low, out or flagged as negative. Memoized. */
+    getSummary() {
+      const inputs = [catalogue.active(), catalogue.version(), queue.all()];
+      if (!shallow(inputs, summaryCache?.inputs))
+        summaryCache = { inputs, summary: countByStatus() };
+      return summaryCache.summary;
     },
 
     /** The queue's rows for the top of a history, above `recorded` (its first page, if loaded). */
