@@ -57,7 +57,12 @@ export function everyCall({ shop, product, sale, membershipId, backupId }) {
     ['POST /staff/:id/revoke', 'superAdmin', {}, { id: membershipId }],
     ['GET /backups', 'superAdmin', { shop: shopId }],
     ['POST /backups', 'superAdmin', { shopId }],
-    ['POST /backups/:id/restore', 'superAdmin', { confirmName: shop.name }, { id: backupId }],
+    [
+      'POST /backups/:id/restore',
+      'superAdmin',
+      { confirmName: shop.name, previewedSaleCount: 1000 },
+      { id: backupId },
+    ],
     ['POST /auth/sign-out', 'anySession', {}],
   ];
 

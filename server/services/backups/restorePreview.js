@@ -38,17 +38,21 @@ export async function diffSnapshot(deps, tx, backup) {
     [backup.shopId],
   );
 
+  // Temporary tables have no statistics, so a join to them can scan all of sales. ANY(ARRAY(...))
+  // always plans as index lookups.
   const laterSales = await tx.rows(
     `SELECT id, shop_id, user_id, at, payment_method, total, status, 'synced' AS sync_state,
             (SELECT display_name FROM users WHERE users.id = user_id) AS user_name
-     FROM database_only JOIN sales USING (id) LEFT JOIN snapshot_only USING (id)
-     WHERE snapshot_only.version IS NULL ORDER BY at DESC, seq DESC`,
+     FROM sales
+     WHERE id = ANY(ARRAY(SELECT id FROM database_only EXCEPT SELECT id FROM snapshot_only))
+     ORDER BY at DESC, seq DESC`,
   );
   const counts = await tx.row(
     `SELECT count(*) FILTER (WHERE mode = 'receive') AS later_deliveries,
             count(*) FILTER (WHERE mode = 'count') AS later_counts,
-            (SELECT count(*) FROM snapshot_only JOIN sales USING (id, version)) AS later_voids
-     FROM database_only JOIN stock_batches USING (id)`,
+            (SELECT count(*) FROM snapshot_only saved
+             WHERE saved.version = (SELECT version FROM sales WHERE id = saved.id)) AS later_voids
+     FROM stock_batches WHERE id = ANY(ARRAY(SELECT id FROM database_only))`,
   );
   return { laterSales, ...counts };
 }
