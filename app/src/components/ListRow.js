@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { gap, measure, palette } from '../constants/theme.js';
+import { isLongTitle } from '../utils/words.js';
 import Icon from './Icon.js';
 import IconTile from './IconTile.js';
 import Line from './Line.js';
@@ -31,7 +32,7 @@ export default function ListRow({
       {icon ? <IconTile icon={icon} tone={iconTone} /> : lead}
       <View style={styles.words}>
         <Line style={styles.top}>
-          <Text weight="strong" numberOfLines={2} grow>
+          <Text size={isLongTitle(title) ? 'small' : 'body'} weight="strong" numberOfLines={2} grow>
             {title}
           </Text>
           {value !== undefined && (
@@ -102,7 +103,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
   },
   words: { flex: 1, gap: gap.tiny / 2 },
-  top: { alignItems: 'flex-start' },
+  top: { alignItems: 'flex-start', gap: gap.medium },
   picked: { backgroundColor: palette.picked },
   pressed: { backgroundColor: palette.tint },
 });

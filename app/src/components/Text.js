@@ -40,5 +40,5 @@ const inks = sheetOf(tones, ({ ink }) => ({ color: ink }));
 const styles = StyleSheet.create({
   figures: { fontVariant: ['tabular-nums'] },
   centred: { textAlign: 'center' },
-  grow: { flex: 1 },
+  grow: { flex: 1, minWidth: 0 },
 });

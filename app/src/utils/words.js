@@ -14,3 +14,6 @@ export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 /** The message for a product or stock change that could not be saved. */
 export const stockFailure = (error) =>
   isOffline(error) ? 'Connect to save stock changes' : error.message;
+
+/** Whether `title` is likely to be truncated in a two-line list row on a phone. */
+export const isLongTitle = (title) => title.length > 32;

@@ -31,7 +31,7 @@ export default function SellScreen() {
   return (
     <View style={styles.screen}>
       {/* The receipt is an overlay, so that the list keeps its native views and its layout. */}
-      <View style={styles.fill} aria-hidden={isCovered} inert={isCovered}>
+      <View style={styles.fill} collapsable={false} aria-hidden={isCovered} inert={isCovered}>
         <Shelf ref={shelf} onAdd={closeReceipt} />
         {!isWide && !receipt && <CartBar onSold={showReceipt} />}
       </View>

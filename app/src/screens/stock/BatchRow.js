@@ -7,13 +7,15 @@ import Text from '../../components/Text.js';
 import { FieldError } from '../../components/TextField.js';
 import { corner, gap, measure, tones } from '../../constants/theme.js';
 import { useTillValue } from '../../context/TillContext.js';
-import { countText, dotted } from '../../utils/words.js';
+import { useIsNarrow } from '../../hooks/useRoom.js';
+import { countText, dotted, isLongTitle } from '../../utils/words.js';
 import CaseEntry from './CaseEntry.js';
 import DifferenceBadge from './DifferenceBadge.js';
 
 /** One product of a delivery or count. `rows` is the list's `useRowFocus`, if it is in a list. */
 export default memo(function BatchRow({ draft, productId, rows, autoFocus }) {
   const field = useRef(null);
+  const isNarrow = useIsNarrow();
   // By product, since the list reuses this row for another after a search.
   const [casesOf, setCasesOf] = useState(null);
   const [product, onHand, row] = useTillValue(({ catalogue, stock }) => [
@@ -37,13 +39,20 @@ export default memo(function BatchRow({ draft, productId, rows, autoFocus }) {
     onFocus: () => rows.noteFocus(productId),
   };
 
+  // Beside the inputs, a truncated title can make two variants of a product look identical.
+  const hasFullWidthTitle = isNarrow || isLongTitle(product.title);
+  const titleText = (
+    <Text weight="strong" numberOfLines={2}>
+      {product.title}
+    </Text>
+  );
+
   return (
     <View style={styles.row}>
+      {hasFullWidthTitle && titleText}
       <Line style={styles.main}>
         <View style={styles.words}>
-          <Text weight="strong" numberOfLines={2}>
-            {product.title}
-          </Text>
+          {!hasFullWidthTitle && titleText}
           <Line style={styles.detail}>
             <Text size="small" tone="quiet" style={styles.shrink}>
               {dotted(
