@@ -21,9 +21,10 @@ export function runExpo(args, apiUrl, output = 'inherit') {
 }
 
 /** Builds release bundles. Metro's cache is cleared, since it holds the last build's API address. */
-export async function exportApp({ platforms, outputDir, apiUrl }) {
+export async function exportApp({ platforms, outputDir, apiUrl, sourceMaps = false }) {
   const targets = platforms.flatMap((platform) => ['--platform', platform]);
   const args = ['export', '--clear', '--no-bytecode', '--output-dir', outputDir, ...targets];
+  if (sourceMaps) args.push('--source-maps');
   const [code] = await once(runExpo(args, apiUrl, 'ignore'), 'exit');
   if (code !== 0) throw new Error(`expo export failed with code ${code}`);
 }

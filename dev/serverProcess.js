@@ -7,21 +7,25 @@ import { localEnvironment } from './localSettings.js';
 const ENTRY_POINT = fileURLToPath(new URL('../server/server.js', import.meta.url));
 
 /** Runs the release entry point as a process of its own, and resolves once it listens. */
-export async function spawnServer(env) {
-  const child = spawn(process.execPath, [ENTRY_POINT], {
+export async function spawnServer(
+  env,
+  { command = process.execPath, args = [ENTRY_POINT], cwd } = {},
+) {
+  const child = spawn(command, args, {
+    cwd,
     env: { ...process.env, ...localEnvironment(env) },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   const exited = once(child, 'exit');
-  let complaints = '';
-  child.stderr.on('data', (text) => (complaints += text));
+  let stderr = '';
+  child.stderr.on('data', (text) => (stderr += text));
 
   const port = await new Promise((resolve, reject) => {
     createInterface(child.stdout).on(
       'line',
       (line) => line.includes('listening') && resolve(line.split(' ').at(-1)),
     );
-    exited.then(() => reject(new Error(complaints)));
+    exited.then(() => reject(new Error(stderr)));
   });
 
   return {
