@@ -1,7 +1,7 @@
 /** `npm run dev`: the API with demo shops and a mail stand-in, and the app's dev server. */
 import { networkInterfaces } from 'node:os';
 import { fileURLToPath } from 'node:url';
-import { readSettings } from '../server/config/settings.js';
+import { parseServerSettings } from '../server/config/settings.js';
 import { serve } from '../server/serve.js';
 import { DEMO_LOGINS, DEMO_PASSWORD } from './demo/logins.js';
 import { fillIfEmpty } from './demo/shops.js';
@@ -31,7 +31,7 @@ async function start() {
   await ensureDevDatabase();
   await fillIfEmpty(DEV_DATABASE_URL);
 
-  const settings = readSettings(
+  const settings = parseServerSettings(
     localEnvironment({
       DATABASE_URL: DEV_DATABASE_URL,
       PORT,

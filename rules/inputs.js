@@ -14,7 +14,7 @@ import {
 } from './fields.js';
 import { LIMITS } from './limits.js';
 import { ROLES } from './permissions.js';
-import { PAYMENT_METHODS } from './sales.js';
+import { SALE_PAYMENT_METHODS } from './sales.js';
 import { BATCH_QTY, CATEGORIES } from './stock.js';
 
 export const signUpInput = z.object({
@@ -62,7 +62,7 @@ export const productChangesInput = productFields
   .extend({ archived: z.boolean('Archived must be true or false'), updatedAt: timeField })
   .partial();
 
-export const saleLineInput = z.object({
+const saleLineInput = z.object({
   productId: idField('product'),
   qty: wholeField('quantity', 1, LIMITS.saleQty),
   unitPrice: wholeField('price', 0, LIMITS.price),
@@ -71,7 +71,7 @@ export const saleLineInput = z.object({
 export const saleInput = z.object({
   id: idField('sale'),
   at: timeField,
-  paymentMethod: choiceField('payment method', PAYMENT_METHODS),
+  paymentMethod: choiceField('payment method', SALE_PAYMENT_METHODS),
   lines: listField(saleLineInput, 'lines in a sale', LIMITS.linesPerSale),
 });
 

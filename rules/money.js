@@ -4,7 +4,7 @@ import { parseWholeNumber, plainDigits } from './typedNumbers.js';
 
 const formats = new Map();
 
-export function formatMoney(amount, { currency, currencyDecimals }, locale) {
+export function formatMinorUnits(amount, { currency, currencyDecimals }, locale) {
   const key = `${currency}/${locale}`;
   if (!formats.has(key)) {
     const format = new Intl.NumberFormat(locale, {
@@ -28,7 +28,7 @@ const SIGN = '[a-z]{0,3}(?:\\$|[^ -~]{1,3})|[a-z]{2,3}\\.?';
 const TYPED_PRICE = new RegExp(`^(?:${SIGN}|[a-z])? ?([\\d.,' ]+?) ?(?:${SIGN}|[/,.]-)?$`, 'i');
 
 /** Reads a price as people type it. Returns `{ value }`, or `{ error }` in place of a guess. */
-export function parseMoney(text, shop) {
+export function parseMinorUnits(text, shop) {
   const decimals = shop.currencyDecimals;
   const unreadable = { error: `Enter a price, such as ${moneyAsText(1250, shop)}` };
   const number = TYPED_PRICE.exec(plainDigits(text))?.[1];
@@ -52,7 +52,7 @@ export function parseMoney(text, shop) {
       : unreadable;
   }
   return value > LIMITS.price
-    ? { error: `A price can be at most ${formatMoney(LIMITS.price, shop)}` }
+    ? { error: `A price can be at most ${formatMinorUnits(LIMITS.price, shop)}` }
     : { value };
 }
 

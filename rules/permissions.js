@@ -1,6 +1,10 @@
 export const ROLES = ['superAdmin', 'manager', 'salesman'];
 
-export const ROLE_NAMES = { superAdmin: 'Super admin', manager: 'Manager', salesman: 'Salesman' };
+export const ROLE_DISPLAY_NAMES = {
+  superAdmin: 'Super admin',
+  manager: 'Manager',
+  salesman: 'Salesman',
+};
 
 const OWNERS = ['superAdmin'];
 const MANAGERS = [...OWNERS, 'manager'];

@@ -1,7 +1,7 @@
 /** Lays a report out as tables of text, for the PDF and for the screen. */
-import { formatMoney } from './money.js';
-import { nameKey } from './reports.js';
-import { PAYMENT_METHODS, PAYMENT_NAMES } from './sales.js';
+import { formatMinorUnits } from './money.js';
+import { toComparisonKey } from './reports.js';
+import { SALE_PAYMENT_METHODS, PAYMENT_NAMES } from './sales.js';
 
 const SUMMARY = [
   ['Total revenue', 'money', (figures) => figures.revenue],
@@ -11,7 +11,7 @@ const SUMMARY = [
   ['Units sold', 'count', (figures) => figures.units],
 ];
 
-const PAYMENTS = PAYMENT_METHODS.map((method) => [
+const PAYMENTS = SALE_PAYMENT_METHODS.map((method) => [
   PAYMENT_NAMES[method],
   'money',
   (figures) => figures.payments[method],
@@ -29,7 +29,7 @@ export function reportTables(report, { sideBySide, locale, dayLabel, productLabe
   const columns = sideBySide ? [...report.shops, ...totals] : report.shops;
   const counts = new Intl.NumberFormat(locale);
   const show = (kind, value, column) =>
-    kind === 'money' ? formatMoney(value, column, locale) : counts.format(value);
+    kind === 'money' ? formatMinorUnits(value, column, locale) : counts.format(value);
 
   const cells = ([label, kind, valueOf]) => [
     label,
@@ -63,7 +63,7 @@ export function reportTables(report, { sideBySide, locale, dayLabel, productLabe
       return [
         unitsAndRevenue('By brand', 'Brand', columns[0].brands, (entry) => entry.brand, true),
       ];
-    const byKey = (brands) => new Map(brands.map((entry) => [nameKey(entry.brand), entry]));
+    const byKey = (brands) => new Map(brands.map((entry) => [toComparisonKey(entry.brand), entry]));
     const sold = new Map(columns.map((column) => [column, byKey(column.brands)]));
     const brands = [...byKey(totals.flatMap((total) => total.brands))];
     const table = (title, measure) => {

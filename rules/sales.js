@@ -1,8 +1,8 @@
-export const PAYMENT_METHODS = ['cash', 'card', 'other'];
+export const SALE_PAYMENT_METHODS = ['cash', 'card', 'other'];
 
 export const PAYMENT_NAMES = { cash: 'Cash', card: 'Card', other: 'Other' };
 
-export const VOID_WINDOW_MS = 10 * 60_000;
+const VOID_WINDOW_MS = 10 * 60_000;
 
 export const sumOf = (rows, valueOf) => rows.reduce((total, row) => total + valueOf(row), 0);
 

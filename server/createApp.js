@@ -15,14 +15,14 @@ import { saleRoutes } from './routes/sales.js';
 import { shopRoutes } from './routes/shops.js';
 import { signInRoutes } from './routes/signIn.js';
 import { staffRoutes } from './routes/staff.js';
-import { stockRoutes } from './routes/stock.js';
+import { stockLedgerRoutes } from './routes/stock.js';
 import { createThrottles } from './services/accounts/throttles.js';
 
 const OPEN = [healthRoutes, signInRoutes, reportFileRoutes];
 const SIGNED_IN = [
   saleRoutes,
   accountRoutes,
-  stockRoutes,
+  stockLedgerRoutes,
   productRoutes,
   shopRoutes,
   reportRoutes,

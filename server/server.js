@@ -1,10 +1,10 @@
 import 'dotenv/config';
-import { readSettings } from './config/settings.js';
+import { parseServerSettings } from './config/settings.js';
 import { createSmtpMailer } from './config/smtpMailer.js';
 import { serve } from './serve.js';
 
 try {
-  const settings = readSettings(process.env);
+  const settings = parseServerSettings(process.env);
   const mailer = createSmtpMailer(settings);
   const { port, stop } = await serve({ settings, mailer, now: () => new Date(), log: console });
   for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, stop);

@@ -10,7 +10,7 @@ import { addProduct } from '../../server/services/products.js';
 import { recordSales } from '../../server/services/sales.js';
 import { addShop } from '../../server/services/shops.js';
 import { confirmBatch } from '../../server/services/stock/batches.js';
-import { wallClock } from '../../server/services/time.js';
+import { convertToTimeZone } from '../../server/services/time.js';
 import { createDice } from '../dice.js';
 import { DEMO_LOGINS, DEMO_PASSWORD } from './logins.js';
 import { DEMO_PRODUCTS } from './products.js';
@@ -61,7 +61,7 @@ async function trade(deps, dice, { manager, seller }) {
 
   for (let weeksAgo = WEEKS - 1; weeksAgo >= 0; weeksAgo -= 1) {
     const days = [6, 5, 4, 3, 2, 1, 0].map((back) =>
-      wallClock(deps.now(), TIMEZONE).subtract({ days: 7 * weeksAgo + back }),
+      convertToTimeZone(deps.now(), TIMEZONE).subtract({ days: 7 * weeksAgo + back }),
     );
     const salesByDay = days.map((day) => salesOn(day, products, dice));
     const lines = salesByDay.flat().flatMap((sale) => sale.lines);

@@ -28,7 +28,7 @@ const environment = z.object({
 });
 
 /** Reads the server's settings, or throws an error that names each one that is wrong. */
-export function readSettings(env) {
+export function parseServerSettings(env) {
   const { value, errors } = checkInput(environment, { ...env });
   if (errors) throw new Error(errors.map(({ field, message }) => `${field} ${message}`).join('\n'));
 

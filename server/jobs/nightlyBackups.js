@@ -1,11 +1,11 @@
 import { backUpShop } from '../services/backups/backups.js';
-import { HOUR_MS, shifted, wallClock } from '../services/time.js';
+import { HOUR_MS, shifted, convertToTimeZone } from '../services/time.js';
 
 const BACKUP_HOUR = 3;
 
 /** The latest 03:00 on the shop's clock. */
 function lastBackupTime(now, timezone) {
-  const local = wallClock(now, timezone);
+  const local = convertToTimeZone(now, timezone);
   const night = local.hour < BACKUP_HOUR ? local.subtract({ days: 1 }) : local;
   return new Date(night.withPlainTime({ hour: BACKUP_HOUR }).epochMilliseconds);
 }

@@ -11,7 +11,7 @@ import { listLevels } from '../services/stock/levels.js';
 
 const historyQuery = z.object({ after: cursorField(HISTORY_CURSOR) });
 
-export function stockRoutes(deps) {
+export function stockLedgerRoutes(deps) {
   const batchChecks = [permit('moveStock', shopInBody), accept(batchInput)];
   return Router()
     .get(

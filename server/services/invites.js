@@ -1,4 +1,4 @@
-import { ROLE_NAMES } from '@corktally/rules/permissions';
+import { ROLE_DISPLAY_NAMES } from '@corktally/rules/permissions';
 import { joinInvites } from './accounts/addressProof.js';
 import { CODE_KINDS, issueCode } from './accounts/codes.js';
 import { findUser } from './accounts/users.js';
@@ -28,7 +28,7 @@ export async function inviteStaff(deps, inviterId, { email, role, shopIds }) {
   const shopNames = new Intl.ListFormat('en').format(shops.map((shop) => shop.name));
   const text = [
     await issueCode(db, email, CODE_KINDS.invite, now()),
-    `${displayName} invited you to ${shopNames} as a ${ROLE_NAMES[role].toLowerCase()}.`,
+    `${displayName} invited you to ${shopNames} as a ${ROLE_DISPLAY_NAMES[role].toLowerCase()}.`,
     'Open the Corktally app. Sign in or create an account with this e-mail address, and type the code if it asks for one.',
   ].join('\n\n');
   const mailed = await tryToMail(deps, {

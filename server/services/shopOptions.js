@@ -1,7 +1,7 @@
 /** The currencies and time zones on offer. Phones' JavaScript engines cannot list either. */
 import { rawTimeZones } from '@vvo/tzdb';
 import { badInput } from './Refusal.js';
-import { wallClock } from './time.js';
+import { convertToTimeZone } from './time.js';
 
 const currencyNames = new Intl.DisplayNames('en', { type: 'currency' });
 const CURRENCIES = Intl.supportedValuesOf('currency');
@@ -35,7 +35,7 @@ export function decimalsOf(currency) {
 /** The zone's name in its proper letter case. */
 export function knownTimezone(name) {
   try {
-    return wallClock(new Date(0), name).timeZoneId;
+    return convertToTimeZone(new Date(0), name).timeZoneId;
   } catch {
     throw badInput('timezone', 'Choose a time zone from the list');
   }

@@ -9,7 +9,7 @@ export const shifted = (date, milliseconds) => new Date(date.getTime() + millise
 /** A time from a phone. One that is missing or in the future becomes now. */
 export const noLaterThan = (now, text) => (text && Date.parse(text) < now ? new Date(text) : now);
 
-export const wallClock = (date, timezone) =>
+export const convertToTimeZone = (date, timezone) =>
   Temporal.Instant.fromEpochMilliseconds(date.getTime()).toZonedDateTimeISO(timezone);
 
 /**

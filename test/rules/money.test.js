@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { LIMITS } from '@corktally/rules/limits';
-import { formatMoney, moneyAsText, parseMoney } from '@corktally/rules/money';
+import { formatMinorUnits, moneyAsText, parseMinorUnits } from '@corktally/rules/money';
 
 const shop = (currency, currencyDecimals) => ({ currency, currencyDecimals });
 const [EUR, USD, INR] = ['EUR', 'USD', 'INR'].map((code) => shop(code, 2));
@@ -35,7 +35,7 @@ for (const [money, text, value] of [
   [KWD, '0,250', 250],
 ]) {
   test(`Typed prices: ${money.currency} "${text}" is ${value}`, () => {
-    assert.deepEqual(parseMoney(text, money), { value });
+    assert.deepEqual(parseMinorUnits(text, money), { value });
   });
 }
 
@@ -56,7 +56,7 @@ for (const [money, text, message] of [
   [USD, '100000001', /at most/],
 ]) {
   test(`Typed prices: ${money.currency} "${text}" gets a message`, () => {
-    assert.match(parseMoney(text, money).error, message);
+    assert.match(parseMinorUnits(text, money).error, message);
   });
 }
 
@@ -65,8 +65,8 @@ test('a price reads back as shown, in any locale', () => {
   const amounts = fc.integer({ min: 0, max: LIMITS.price });
   fc.assert(
     fc.property(amounts, fc.constantFrom(EUR, INR, JPY), locales, (value, money, locale) => {
-      assert.deepEqual(parseMoney(formatMoney(value, money, locale), money), { value });
-      assert.deepEqual(parseMoney(moneyAsText(value, KWD), KWD), { value });
+      assert.deepEqual(parseMinorUnits(formatMinorUnits(value, money, locale), money), { value });
+      assert.deepEqual(parseMinorUnits(moneyAsText(value, KWD), KWD), { value });
     }),
     { seed: 7, numRuns: 500 },
   );

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { localEnvironment } from '../../dev/localSettings.js';
-import { readSettings } from '../../server/config/settings.js';
+import { parseServerSettings } from '../../server/config/settings.js';
 import { newShop, PASSWORD, request } from '../support/shop.js';
 import { useServer } from '../support/useServer.js';
 
@@ -47,10 +47,10 @@ test('an https address trusts a proxy on the same machine, and no other', () => 
     BACKUP_DIR: 'backups',
     PUBLIC_URL: 'https://till.corktally.test/',
   });
-  assert.deepEqual(readSettings(env).trustedProxies, ['loopback']);
+  assert.deepEqual(parseServerSettings(env).trustedProxies, ['loopback']);
 });
 
 test('each missing setting is named', () => {
   const names = ['DATABASE_URL', 'PORT', 'PUBLIC_URL', 'SMTP_URL', 'MAIL_FROM', 'BACKUP_DIR'];
-  assert.throws(() => readSettings({}), new RegExp(names.join(' is missing.*\n')));
+  assert.throws(() => parseServerSettings({}), new RegExp(names.join(' is missing.*\n')));
 });

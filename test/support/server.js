@@ -8,7 +8,7 @@ import { localEnvironment } from '../../dev/localSettings.js';
 import { createScratchDatabase } from '../../dev/postgres.js';
 import { openDatabase } from '../../server/config/database.js';
 import { migrate } from '../../server/config/migrate.js';
-import { readSettings } from '../../server/config/settings.js';
+import { parseServerSettings } from '../../server/config/settings.js';
 import { createApp } from '../../server/createApp.js';
 import { createTestClock } from './clock.js';
 
@@ -25,7 +25,7 @@ export async function startServer({ env, appDir, mailer } = {}) {
   const log = { info: (line) => logged.push(line), error: (line) => logged.push(line) };
   const inbox = createInbox();
   const clock = createTestClock();
-  const settings = readSettings(
+  const settings = parseServerSettings(
     localEnvironment({
       DATABASE_URL: database.url,
       PUBLIC_URL: url,

@@ -1,4 +1,4 @@
-import { ROLE_NAMES } from '@corktally/rules/permissions';
+import { ROLE_DISPLAY_NAMES } from '@corktally/rules/permissions';
 import { ALL_SHOPS } from '@corktally/rules/reports';
 import { useTill, useTillValue } from '../context/TillContext.js';
 import Card from './Card.js';
@@ -12,7 +12,7 @@ export default function ShopChoices({ title, withAllShops, onChosen }) {
     id,
     icon: 'storefront-outline',
     title: name,
-    detail: ROLE_NAMES[account.roleIn(id)],
+    detail: ROLE_DISPLAY_NAMES[account.roleIn(id)],
   }));
   if (withAllShops && account.shopsAllowing('viewAllShops').length > 0) {
     choices.push({

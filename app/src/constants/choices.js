@@ -1,4 +1,4 @@
-import { PAYMENT_METHODS, PAYMENT_NAMES } from '@corktally/rules/sales';
+import { SALE_PAYMENT_METHODS, PAYMENT_NAMES } from '@corktally/rules/sales';
 
 export const CATEGORY_LOOKS = {
   beer: { label: 'Beer', icon: 'glass-mug-variant', sizes: [330, 355, 440, 500, 650] },
@@ -14,7 +14,7 @@ export const CATEGORY_CHOICES = Object.entries(CATEGORY_LOOKS).map(([value, { la
 
 const PAYMENT_ICONS = { cash: 'cash', card: 'credit-card-outline' };
 
-export const PAYMENT_CHOICES = PAYMENT_METHODS.map((value) => ({
+export const PAYMENT_CHOICES = SALE_PAYMENT_METHODS.map((value) => ({
   value,
   label: PAYMENT_NAMES[value],
   icon: PAYMENT_ICONS[value],

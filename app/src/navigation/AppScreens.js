@@ -5,7 +5,7 @@ import { NeedsShop } from '../components/ShopGates.js';
 import { navigationTheme } from '../constants/theme.js';
 import { useMay, useTillValue } from '../context/TillContext.js';
 import FirstShopScreen from '../screens/account/FirstShopScreen.js';
-import JoinScreen from '../screens/account/JoinScreen.js';
+import JoinShopScreen from '../screens/account/JoinShopScreen.js';
 import ResetScreen from '../screens/account/ResetScreen.js';
 import SignInScreen from '../screens/account/SignInScreen.js';
 import SignUpScreen from '../screens/account/SignUpScreen.js';
@@ -17,7 +17,7 @@ import ProductEditorScreen from '../screens/more/ProductEditorScreen.js';
 import ProductListScreen from '../screens/more/ProductListScreen.js';
 import RestoreScreen from '../screens/more/RestoreScreen.js';
 import StaffScreen from '../screens/more/StaffScreen.js';
-import MySalesScreen from '../screens/sell/MySalesScreen.js';
+import OwnSalesScreen from '../screens/sell/OwnSalesScreen.js';
 import RejectedSalesDialog from '../screens/sell/RejectedSalesDialog.js';
 import BatchScreen from '../screens/stock/BatchScreen.js';
 import CountOneScreen from '../screens/stock/CountOneScreen.js';
@@ -60,9 +60,9 @@ export default function AppScreens() {
         {hasShop && (
           <Group>
             {bare('Tabs', ShopTabs)}
-            {titled('MySales', MySalesScreen, 'My sales')}
+            {titled('MySales', OwnSalesScreen, 'My sales')}
             {titled('AddShop', AddShopScreen, 'Add a shop', '')}
-            {titled('Join', JoinScreen, 'Join a shop', '')}
+            {titled('Join', JoinShopScreen, 'Join a shop', '')}
           </Group>
         )}
         {mayMoveStock && (

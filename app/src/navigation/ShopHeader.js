@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { ROLE_NAMES } from '@corktally/rules/permissions';
+import { ROLE_DISPLAY_NAMES } from '@corktally/rules/permissions';
 import { ALL_SHOPS } from '@corktally/rules/reports';
 import Icon from '../components/Icon.js';
 import Line from '../components/Line.js';
@@ -18,7 +18,10 @@ import SyncStatus from './SyncStatus.js';
 export default function ShopHeader({ navigation }) {
   const shop = useShop();
   const who = useTillValue(({ account }) =>
-    dotted(account.user()?.displayName, ROLE_NAMES[account.roleIn(shop?.id)] ?? 'Reports only'),
+    dotted(
+      account.user()?.displayName,
+      ROLE_DISPLAY_NAMES[account.roleIn(shop?.id)] ?? 'Reports only',
+    ),
   );
   const [choosing, setChoosing] = useState(false);
   const name = shop?.name ?? 'All shops';

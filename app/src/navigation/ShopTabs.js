@@ -8,7 +8,7 @@ import { faces, palette, typeScale } from '../constants/theme.js';
 import { useTillValue } from '../context/TillContext.js';
 import MoreMenuScreen from '../screens/more/MoreMenuScreen.js';
 import ReportsScreen from '../screens/reports/ReportsScreen.js';
-import SellScreen from '../screens/sell/SellScreen.js';
+import SellTabScreen from '../screens/sell/SellTabScreen.js';
 import HistoryScreen from '../screens/stock/HistoryScreen.js';
 import StockScreen from '../screens/stock/StockScreen.js';
 import BackHeader from './BackHeader.js';
@@ -68,7 +68,7 @@ export default function ShopTabs() {
     >
       <Tabs.Screen
         name="Sell"
-        component={SellScreen}
+        component={SellTabScreen}
         layout={withProducts}
         options={tab('Sell', 'cart')}
       />

@@ -4,7 +4,7 @@ import { isSameYear } from 'date-fns/isSameYear';
 
 export const timeText = (time) => format(time, 'h:mm a');
 
-export function dayText(time, now) {
+function dayText(time, now) {
   const name = ['Today', 'Yesterday'][differenceInCalendarDays(now, time)];
   return name ?? format(time, isSameYear(time, now) ? 'EEE d MMM' : 'd MMM yyyy');
 }

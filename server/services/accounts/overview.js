@@ -1,7 +1,7 @@
 import { digest } from '../secrets.js';
 import { findShops } from '../shops.js';
 import { MEMBERSHIP_COLUMNS } from '../staff.js';
-import { wallClock } from '../time.js';
+import { convertToTimeZone } from '../time.js';
 import { findUser } from './users.js';
 
 /** The user, their memberships and their shops; only the time if the cursor is still `since`. */
@@ -22,7 +22,7 @@ export async function describeAccount({ db, now }, userId, since) {
     memberships,
     shops: shops.map((shop) => ({
       ...shop,
-      today: String(wallClock(now(), shop.timezone).toPlainDate()),
+      today: String(convertToTimeZone(now(), shop.timezone).toPlainDate()),
     })),
     needsCode: all.some((membership) => membership.status === 'invited'),
   };

@@ -1,4 +1,4 @@
-import { nameKey } from '@corktally/rules/reports';
+import { toComparisonKey } from '@corktally/rules/reports';
 import { noteHistory } from '../productHistory.js';
 import { againstRule, badInput } from '../Refusal.js';
 import { findShops } from '../shops.js';
@@ -30,7 +30,7 @@ const UPDATED_IN_PLACE = {
 export async function restoreBackup(deps, actor, backupId, { confirmName, previewedSaleCount }) {
   const backup = await findUsableBackup(deps.db, backupId);
   const [shop] = await findShops(deps.db, [actor.shopId]);
-  if (nameKey(confirmName) !== nameKey(shop.name)) {
+  if (toComparisonKey(confirmName) !== toComparisonKey(shop.name)) {
     throw badInput('confirmName', `Type the shop’s name, ${shop.name}, to restore`);
   }
 

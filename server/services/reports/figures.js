@@ -1,6 +1,6 @@
 import { productLabel } from '@corktally/rules/products';
-import { nameKey } from '@corktally/rules/reports';
-import { PAYMENT_METHODS, sumOf } from '@corktally/rules/sales';
+import { toComparisonKey } from '@corktally/rules/reports';
+import { SALE_PAYMENT_METHODS, sumOf } from '@corktally/rules/sales';
 
 const TOP_COUNT = 10;
 const alphabetical = new Intl.Collator('en').compare;
@@ -26,14 +26,14 @@ export function figuresOf(kind, trades, { byShop = false } = {}) {
     averageSale: transactionCount && Math.round(revenue / transactionCount),
     grossMargin: revenue - total(sold, 'cost'),
     payments: Object.fromEntries(
-      PAYMENT_METHODS.map((method) => [method, revenueWhere('paymentMethod', method)]),
+      SALE_PAYMENT_METHODS.map((method) => [method, revenueWhere('paymentMethod', method)]),
     ),
   };
   if (kind === 'daily') return { ...figures, brands: brandsOf(sold) };
 
   // Each shop has its own products, so across shops a bottle is known by its name and size.
   const products = grouped(sold, (row) =>
-    trades.length > 1 ? nameKey(productLabel(row)) : row.productId,
+    trades.length > 1 ? toComparisonKey(productLabel(row)) : row.productId,
   );
   const top = (first, second) =>
     ranked(products, first, second)
@@ -67,7 +67,7 @@ const ranked = (groups, first, second) =>
 
 function brandsOf(sold) {
   const brands = ranked(
-    grouped(sold, (row) => nameKey(row.brand)),
+    grouped(sold, (row) => toComparisonKey(row.brand)),
     'revenue',
     'units',
   );

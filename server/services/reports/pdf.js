@@ -75,7 +75,7 @@ async function drawTable(doc, { title, head, rows, foot }, partOf) {
     defaultStyle: {
       border: [0, 0, 0.5, 0],
       borderColor: INK.line,
-      padding: [4, 6],
+      padding: [2.5, 6],
       textColor: INK.text,
     },
     columnStyles: (column) =>

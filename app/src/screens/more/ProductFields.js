@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatMoney, parseMoney } from '@corktally/rules/money';
+import { formatMinorUnits, parseMinorUnits } from '@corktally/rules/money';
 import { sizeLabel } from '@corktally/rules/products';
 import Chips from '../../components/Chips.js';
 import Notice from '../../components/Notice.js';
@@ -118,14 +118,14 @@ export default function ProductFields({ form, stockLabel }) {
 
 function Margin({ salePrice, costPrice }) {
   const shop = useShop();
-  const price = parseMoney(salePrice, shop).value;
-  const margin = price - parseMoney(costPrice, shop).value;
+  const price = parseMinorUnits(salePrice, shop).value;
+  const margin = price - parseMinorUnits(costPrice, shop).value;
 
   if (margin < 0)
     return (
       <Notice
         tone="low"
-        text={`Sale price is below cost. You lose ${formatMoney(-margin, shop)} on each one.`}
+        text={`Sale price is below cost. You lose ${formatMinorUnits(-margin, shop)} on each one.`}
       />
     );
   if (Number.isNaN(margin))
@@ -136,7 +136,7 @@ function Margin({ salePrice, costPrice }) {
     );
   return (
     <Text size="small" weight="strong" tone="brand">
-      Margin {formatMoney(margin, shop)}
+      Margin {formatMinorUnits(margin, shop)}
       {price > 0 && ` (${Math.round((100 * margin) / price)}%)`}
     </Text>
   );

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
-import { formatMoney } from '@corktally/rules/money';
+import { formatMinorUnits } from '@corktally/rules/money';
 import ActionButton from '../../components/ActionButton.js';
 import Chips from '../../components/Chips.js';
 import Page, { ListTools } from '../../components/Page.js';
@@ -53,8 +53,8 @@ const PriceRow = memo(function PriceRow({ id }) {
   return (
     <ProductRow
       product={product}
-      value={formatMoney(product.salePrice, shop)}
-      note={product.costPrice !== undefined && `Cost ${formatMoney(product.costPrice, shop)}`}
+      value={formatMinorUnits(product.salePrice, shop)}
+      note={product.costPrice !== undefined && `Cost ${formatMinorUnits(product.costPrice, shop)}`}
       onPress={() => navigation.navigate('ProductEditor', { productId: id })}
     />
   );

@@ -1,6 +1,6 @@
 import { checkInput } from '@corktally/rules/fields';
 import { restoreInput } from '@corktally/rules/inputs';
-import { formatMoney } from '@corktally/rules/money';
+import { formatMinorUnits } from '@corktally/rules/money';
 import { PAYMENT_NAMES } from '@corktally/rules/sales';
 import Badge from '../../components/Badge.js';
 import CardList, { section } from '../../components/CardList.js';
@@ -83,7 +83,7 @@ export default function RestoreScreen({ route }) {
         renderRow={(sale) => (
           <ListRow
             title={when(sale.at)}
-            value={formatMoney(sale.total, shop)}
+            value={formatMinorUnits(sale.total, shop)}
             detail={dotted(sale.userName, PAYMENT_NAMES[sale.paymentMethod])}
             badge={sale.status === 'voided' && <Badge tone="quiet" label="Voided" />}
           />

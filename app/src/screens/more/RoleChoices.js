@@ -1,4 +1,4 @@
-import { ROLE_NAMES } from '@corktally/rules/permissions';
+import { ROLE_DISPLAY_NAMES } from '@corktally/rules/permissions';
 import Card from '../../components/Card.js';
 import { ChoiceRow } from '../../components/ListRow.js';
 
@@ -14,7 +14,7 @@ export default function RoleChoices({ value, onChange }) {
       {Object.entries(DUTIES).map(([role, duties]) => (
         <ChoiceRow
           key={role}
-          title={ROLE_NAMES[role]}
+          title={ROLE_DISPLAY_NAMES[role]}
           detail={duties}
           picked={role === value}
           onPress={() => onChange(role)}

@@ -1,4 +1,4 @@
-import { ROLE_NAMES } from '@corktally/rules/permissions';
+import { ROLE_DISPLAY_NAMES } from '@corktally/rules/permissions';
 import ActionButton from '../../components/ActionButton.js';
 import CardList, { section } from '../../components/CardList.js';
 import ListRow from '../../components/ListRow.js';
@@ -57,7 +57,7 @@ export function MemberRow({ member, ...props }) {
       icon={isActive ? 'account-outline' : 'email-outline'}
       iconTone={isActive ? 'brand' : 'pending'}
       title={isActive ? member.displayName : member.invitedEmail}
-      detail={dotted(ROLE_NAMES[member.role], isActive && member.invitedEmail)}
+      detail={dotted(ROLE_DISPLAY_NAMES[member.role], isActive && member.invitedEmail)}
       {...props}
     />
   );

@@ -37,7 +37,7 @@ function getNativePickerProps({ date, maxDate, onChange }) {
 function AndroidDateButton(props) {
   // The component form of the picker reopens its dialog on each render.
   const openDialog = () => DateTimePickerAndroid.open(getNativePickerProps(props));
-  return <PickerButton {...props} onPress={openDialog} />;
+  return <DatePickerTrigger {...props} onPress={openDialog} />;
 }
 
 function IosDateButton(props) {
@@ -46,7 +46,7 @@ function IosDateButton(props) {
   const title = props.unit === 'day' ? 'Choose a day' : 'Choose any day of the month';
 
   return (
-    <PickerButton {...props} onPress={() => setIsOpen(true)}>
+    <DatePickerTrigger {...props} onPress={() => setIsOpen(true)}>
       {isOpen && (
         <Sheet title={title} onClose={closeSheet}>
           <DateTimePicker
@@ -59,7 +59,7 @@ function IosDateButton(props) {
           <ActionButton label="Show report" onPress={closeSheet} style={styles.closeButton} />
         </Sheet>
       )}
-    </PickerButton>
+    </DatePickerTrigger>
   );
 }
 
@@ -72,7 +72,7 @@ function WebDateButton({ unit, label, date, maxDate, onChange }) {
   }
 
   return (
-    <PickerButton unit={unit} label={label} onPress={() => inputRef.current.showPicker()}>
+    <DatePickerTrigger unit={unit} label={label} onPress={() => inputRef.current.showPicker()}>
       <input
         ref={inputRef}
         type={unit === 'day' ? 'date' : 'month'}
@@ -83,11 +83,11 @@ function WebDateButton({ unit, label, date, maxDate, onChange }) {
         onChange={handleChange}
         style={HIDDEN_INPUT_STYLE}
       />
-    </PickerButton>
+    </DatePickerTrigger>
   );
 }
 
-function PickerButton({ unit, label, onPress, children }) {
+function DatePickerTrigger({ unit, label, onPress, children }) {
   return (
     <View style={styles.container}>
       <ActionButton

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { memo } from 'react';
-import { formatMoney } from '@corktally/rules/money';
+import { formatMinorUnits } from '@corktally/rules/money';
 import { productTitle, sizeLabel } from '@corktally/rules/products';
 import { reportTables } from '@corktally/rules/reportTables';
 import Figures from '../../components/Figures.js';
@@ -19,7 +19,7 @@ export default memo(function ReportFigures({ report, sideBySide }) {
   const tiles = sideBySide
     ? report.totals.map((total) => [
         named('Revenue of all shops', total),
-        formatMoney(total.revenue, total),
+        formatMinorUnits(total.revenue, total),
       ])
     : tables.shift().rows;
 

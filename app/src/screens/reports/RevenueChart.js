@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Text as Label, Rect, Svg } from 'react-native-svg';
-import { formatMoney } from '@corktally/rules/money';
+import { formatMinorUnits } from '@corktally/rules/money';
 import Card from '../../components/Card.js';
 import Text from '../../components/Text.js';
 import { faces, palette, typeScale } from '../../constants/theme.js';
@@ -17,7 +17,7 @@ export default function RevenueChart({ title, total, dayLabel }) {
   if (best.revenue === 0) return null;
 
   const slot = width / days.length;
-  const caption = `Best day: ${dayLabel(best.date)}, ${formatMoney(best.revenue, total)}`;
+  const caption = `Best day: ${dayLabel(best.date)}, ${formatMinorUnits(best.revenue, total)}`;
   return (
     <Card padded title={title}>
       <Text size="small" tone="quiet">

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatMoney } from '@corktally/rules/money';
+import { formatMinorUnits } from '@corktally/rules/money';
 import { productLabel, sizeLabel } from '@corktally/rules/products';
 import { lineTotal } from '@corktally/rules/sales';
 import Line from '../../components/Line.js';
@@ -34,13 +34,13 @@ export default memo(function CartLine({ line }) {
           {product.title}
         </Text>
         <Text weight="strong" figures>
-          {formatMoney(lineTotal(line), shop)}
+          {formatMinorUnits(lineTotal(line), shop)}
         </Text>
       </Line>
       <Line>
         <View style={styles.detail}>
           <Text size="small" tone="quiet">
-            {dotted(sizeLabel(product.sizeMl), formatMoney(line.unitPrice, shop))}
+            {dotted(sizeLabel(product.sizeMl), formatMinorUnits(line.unitPrice, shop))}
           </Text>
           <FieldError error={problem} />
         </View>
@@ -66,7 +66,7 @@ export default memo(function CartLine({ line }) {
       {newPrice !== undefined && (
         <Notice
           tone="pending"
-          text={`The price is now ${formatMoney(newPrice, shop)}`}
+          text={`The price is now ${formatMinorUnits(newPrice, shop)}`}
           action={{ label: 'Use it', onPress: () => cart.reprice(productId) }}
         />
       )}

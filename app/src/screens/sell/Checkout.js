@@ -1,5 +1,5 @@
 import { memo, useState } from 'react';
-import { formatMoney } from '@corktally/rules/money';
+import { formatMinorUnits } from '@corktally/rules/money';
 import { saleTotal } from '@corktally/rules/sales';
 import ActionButton from '../../components/ActionButton.js';
 import Notice from '../../components/Notice.js';
@@ -14,7 +14,7 @@ export function CartTotal() {
   return (
     shop && (
       <Text size="figure" weight="bold" figures>
-        {formatMoney(total, shop)}
+        {formatMinorUnits(total, shop)}
       </Text>
     )
   );

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { formatMoney } from '@corktally/rules/money';
+import { formatMinorUnits } from '@corktally/rules/money';
 import { saleTotal } from '@corktally/rules/sales';
 import ActionButton from '../../components/ActionButton.js';
 import Line from '../../components/Line.js';
@@ -19,7 +19,7 @@ export default function LastSaleBar({ fallback = <WaitingSalesNotice style={styl
     <Line style={styles.bar}>
       <View style={styles.words}>
         <Text size="small" weight="strong">
-          Last sale {formatMoney(saleTotal(sale.lines), sale)}
+          Last sale {formatMinorUnits(saleTotal(sale.lines), sale)}
         </Text>
         <Text size="caption" tone="quiet" figures>
           Mistake? {voiding.timeLeft} left to void it

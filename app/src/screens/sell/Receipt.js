@@ -1,7 +1,7 @@
 import { useDeferredValue, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
-import { formatMoney } from '@corktally/rules/money';
+import { formatMinorUnits } from '@corktally/rules/money';
 import { sizeLabel } from '@corktally/rules/products';
 import { lineTotal, PAYMENT_NAMES, saleTotal } from '@corktally/rules/sales';
 import ActionButton from '../../components/ActionButton.js';
@@ -52,7 +52,7 @@ export default function Receipt({ saleId, onClose }) {
   if (!sale) return null;
 
   const { icon, tone, title } = LOOKS[statusOf(sale)];
-  const total = formatMoney(saleTotal(sale.lines), sale);
+  const total = formatMinorUnits(saleTotal(sale.lines), sale);
   return (
     <View style={styles.receipt}>
       <Page>
@@ -90,7 +90,7 @@ function ReceiptDetails({ sale }) {
             key={line.productId}
             title={`${line.qty} × ${line.title}`}
             detail={sizeLabel(line.sizeMl)}
-            value={formatMoney(lineTotal(line), sale)}
+            value={formatMinorUnits(lineTotal(line), sale)}
           />
         ))}
       </Card>

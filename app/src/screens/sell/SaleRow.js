@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { formatMoney } from '@corktally/rules/money';
+import { formatMinorUnits } from '@corktally/rules/money';
 import { sizeLabel } from '@corktally/rules/products';
 import { PAYMENT_NAMES, saleTotal } from '@corktally/rules/sales';
 import Badge from '../../components/Badge.js';
@@ -39,7 +39,7 @@ export default function SaleRow({ sale }) {
           {dotted(when, PAYMENT_NAMES[sale.paymentMethod])}
         </Text>
         <Text weight="strong" figures style={statusOf(sale) === 'voided' && styles.struck}>
-          {formatMoney(saleTotal(sale.lines), sale)}
+          {formatMinorUnits(saleTotal(sale.lines), sale)}
         </Text>
       </Line>
       <Line style={styles.top}>

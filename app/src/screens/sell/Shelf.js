@@ -1,5 +1,5 @@
 import { memo, useCallback, useImperativeHandle, useRef, useState } from 'react';
-import { formatMoney } from '@corktally/rules/money';
+import { formatMinorUnits } from '@corktally/rules/money';
 import { StockBadge } from '../../components/Badge.js';
 import Chips from '../../components/Chips.js';
 import Notice from '../../components/Notice.js';
@@ -112,7 +112,7 @@ const ShelfRow = memo(function ShelfRow({ id, refused, onAdd }) {
       product={product}
       inCart={inCart}
       problem={problem}
-      value={formatMoney(product.salePrice, shop)}
+      value={formatMinorUnits(product.salePrice, shop)}
       badge={<StockBadge status={status} />}
       note={!problem && `${countText(onHand)} in stock`}
       onPress={() => onAdd(id)}

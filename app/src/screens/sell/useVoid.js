@@ -1,5 +1,5 @@
 import { useEffect, useReducer } from 'react';
-import { formatMoney } from '@corktally/rules/money';
+import { formatMinorUnits } from '@corktally/rules/money';
 import { saleTotal } from '@corktally/rules/sales';
 import { usePrompts } from '../../context/PromptContext.js';
 import { useTill } from '../../context/TillContext.js';
@@ -19,7 +19,7 @@ export function useVoid(sale) {
   }, [isOpen]);
 
   const action = useAction(async () => {
-    const total = formatMoney(saleTotal(sale.lines), sale);
+    const total = formatMinorUnits(saleTotal(sale.lines), sale);
     const message = `Its items go back into stock, and ${total} comes off your takings.`;
     if (
       !(await ask({

@@ -1,4 +1,4 @@
-import { formatMoney } from '@corktally/rules/money';
+import { formatMinorUnits } from '@corktally/rules/money';
 import { sumOf, unitCount } from '@corktally/rules/sales';
 import CardList, { section } from '../../components/CardList.js';
 import DoubleTapGuard from '../../components/DoubleTapGuard.js';
@@ -24,7 +24,7 @@ const MODES = {
     Row: DeliveredRow,
     noteLabel: 'Supplier note (optional)',
     figures: (rows, shop) => [
-      ['Total at cost', formatMoney(sumOf(rows, costOf), shop)],
+      ['Total at cost', formatMinorUnits(sumOf(rows, costOf), shop)],
       ['Products', countText(rows.length)],
       ['Units', countText(unitCount(rows))],
     ],

@@ -2,7 +2,7 @@
 import { checkInput } from '@corktally/rules/fields';
 import { productFields } from '@corktally/rules/inputs';
 import { LIMITS } from '@corktally/rules/limits';
-import { moneyAsText, parseMoney } from '@corktally/rules/money';
+import { moneyAsText, parseMinorUnits } from '@corktally/rules/money';
 import { parseQuantity, parseSize } from '@corktally/rules/typedNumbers';
 
 const BLANK = {
@@ -38,8 +38,8 @@ export function readProductForm(texts, shop) {
   const countUpTo = (text, max) => parseQuantity(text.trim() || '0', { min: 0, max });
   const numbers = Object.entries({
     sizeMl: parseSize(texts.sizeMl),
-    salePrice: parseMoney(texts.salePrice, shop),
-    costPrice: parseMoney(texts.costPrice, shop),
+    salePrice: parseMinorUnits(texts.salePrice, shop),
+    costPrice: parseMinorUnits(texts.costPrice, shop),
     reorderLevel: countUpTo(texts.reorderLevel, LIMITS.reorderLevel),
     openingStock: countUpTo(texts.openingStock, LIMITS.receiveQty),
   });

@@ -1,13 +1,13 @@
 /** The queue as the signed-in user sees it. */
 import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
-import { PAYMENT_METHODS, saleTotal, sumOf, voidTimeLeft } from '@corktally/rules/sales';
-import { hasUnseenRefusal, isPending, isVoided, needsAttention, refusalOf } from './saleStatus.js';
+import { SALE_PAYMENT_METHODS, saleTotal, sumOf, voidTimeLeft } from '@corktally/rules/sales';
+import { hasUnseenRefusal, isPending, isVoided, isUnresolved, refusalOf } from './saleStatus.js';
 
 /** What should be in the drawer, by payment method. Voided and rejected sales are left out. */
 export function takingsOf(sales) {
   const counted = sales.filter((sale) => !isVoided(sale) && sale.syncState !== 'rejected');
-  return PAYMENT_METHODS.map((method) => ({
+  return SALE_PAYMENT_METHODS.map((method) => ({
     method,
     total: sumOf(counted, (sale) => (sale.paymentMethod === method ? saleTotal(sale.lines) : 0)),
   }));
@@ -39,7 +39,7 @@ export function createMySales({ queue, account, clock, cache, drafts }, sync) {
       const isRecent = (sale) => sale.at >= since && (isHere(sale) || refusalOf(sale));
       return queue
         .all()
-        .filter((sale) => isMine(sale) && (isRecent(sale) || needsAttention(sale)))
+        .filter((sale) => isMine(sale) && (isRecent(sale) || isUnresolved(sale)))
         .reverse();
     },
 
@@ -67,7 +67,7 @@ export function createMySales({ queue, account, clock, cache, drafts }, sync) {
     /** Drops old settled sales, once the stock saved on this phone includes them. */
     async tidy() {
       const since = startOfYesterday();
-      const old = queue.all().filter((sale) => sale.at < since && !needsAttention(sale));
+      const old = queue.all().filter((sale) => sale.at < since && !isUnresolved(sale));
       for (const shopId of new Set(old.map((sale) => sale.shopId))) {
         const saved = (await cache.savedVersion(shopId)) ?? Infinity;
         const included = (sale) => Math.max(sale.version, sale.void?.version ?? 0) <= saved;

@@ -1,6 +1,6 @@
 /** How the queue is stored: plain rows, one key for each sale and another for its void. */
 import { z } from 'zod';
-import { PAYMENT_METHODS } from '@corktally/rules/sales';
+import { SALE_PAYMENT_METHODS } from '@corktally/rules/sales';
 
 const time = z.int().min(0).max(8.64e15);
 
@@ -40,7 +40,7 @@ const SALE = rowFormat({
   shopId: z.guid(),
   cartId: z.string(),
   at: time,
-  paymentMethod: z.enum(PAYMENT_METHODS),
+  paymentMethod: z.enum(SALE_PAYMENT_METHODS),
   lines: z.array(LINE.schema),
   sellerName: z.string(),
   shopName: z.string(),

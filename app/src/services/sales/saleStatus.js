@@ -16,7 +16,7 @@ export function refusalOf(sale) {
 
 export const hasUnseenRefusal = (sale) => refusalOf(sale)?.seen === false;
 
-export const needsAttention = (sale) => isPending(sale) || hasUnseenRefusal(sale);
+export const isUnresolved = (sale) => isPending(sale) || hasUnseenRefusal(sale);
 
 /** 'pending', 'synced', 'rejected' or 'voided'. */
 export const statusOf = (sale) => (isVoided(sale) ? 'voided' : sale.syncState);

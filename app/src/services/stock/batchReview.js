@@ -1,7 +1,7 @@
 /** Takes a batch draft through Review and Confirm. */
 import { checkInput } from '@corktally/rules/fields';
 import { batchInput } from '@corktally/rules/inputs';
-import { nameKey } from '@corktally/rules/reports';
+import { toComparisonKey } from '@corktally/rules/reports';
 import { isoTime } from '../clock.js';
 
 // The server may adjust a row's `at` slightly. A row later by more than this was entered again.
@@ -114,8 +114,8 @@ function reconcileDraft({ catalogue }, draft, { batch, items }) {
     else if (!recounted) typed.delete(productId);
   }
 
-  const note = nameKey(draft.note());
-  const noteLost = note !== '' && note !== nameKey(batch.note ?? '') && typed.size === 0;
+  const note = toComparisonKey(draft.note());
+  const noteLost = note !== '' && note !== toComparisonKey(batch.note ?? '') && typed.size === 0;
   draft.restart([...typed.values()]);
   const edited = typed.size > 0 || overSaved.length > 0 || noteLost;
   return edited

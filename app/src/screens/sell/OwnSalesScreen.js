@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatMoney } from '@corktally/rules/money';
+import { formatMinorUnits } from '@corktally/rules/money';
 import { PAYMENT_NAMES, sumOf } from '@corktally/rules/sales';
 import CardList, { section } from '../../components/CardList.js';
 import Line from '../../components/Line.js';
@@ -36,7 +36,7 @@ function sectionsOf(recent, shop, now) {
   ];
 }
 
-export default function MySalesScreen() {
+export default function OwnSalesScreen() {
   const { sales, queue, clock, sync } = useTill();
   const shop = useShop();
   const canViewReports = useMay('viewReports');
@@ -108,13 +108,13 @@ function Takings({ takings, shop }) {
           key={label}
           accessible
           role="group"
-          aria-label={`${label} ${formatMoney(amount, shop)}`}
+          aria-label={`${label} ${formatMinorUnits(amount, shop)}`}
         >
           <Text weight={size === 'body' ? 'regular' : 'strong'} grow>
             {label}
           </Text>
           <Text size={size} weight="bold" figures>
-            {formatMoney(amount, shop)}
+            {formatMinorUnits(amount, shop)}
           </Text>
         </Line>
       ))}

@@ -1,7 +1,7 @@
 import { usePrompts } from '../../context/PromptContext.js';
 import JoinForm from './JoinForm.js';
 
-export default function JoinScreen({ navigation }) {
+export default function JoinShopScreen({ navigation }) {
   const { tell } = usePrompts();
 
   function onJoined() {

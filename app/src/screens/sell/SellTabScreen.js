@@ -7,7 +7,7 @@ import CartPane from './CartPane.js';
 import Receipt from './Receipt.js';
 import Shelf from './Shelf.js';
 
-export default function SellScreen() {
+export default function SellTabScreen() {
   const isWide = useIsWide();
   const shelf = useRef(null);
   const [receiptId, setReceiptId] = useState(null);
