@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { corner, gap, measure, palette } from '../constants/theme.js';
 import Text from './Text.js';
 
 /** A row of pills, one of them chosen. `choices` are `{ value, label }`. */
-export default function Chips({ label, choices, value, onChange }) {
+export default memo(function Chips({ label, choices, value, onChange }) {
   return (
     <ScrollView
       horizontal
@@ -36,7 +37,7 @@ export default function Chips({ label, choices, value, onChange }) {
       })}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Runs to the screen's edges, so that a pill cut off there shows that the row scrolls.

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Chips from '../../components/Chips.js';
 import Text from '../../components/Text.js';
@@ -14,16 +15,12 @@ const CATEGORIES = [{ value: 'all', label: 'All kinds' }, ...CATEGORY_CHOICES];
 export default function BatchFilterBar({ draft, view, onChange, children }) {
   const tally = useTillValue(() => tallyOf(draft));
   const total = useTillValue(({ catalogue }) => Math.max(catalogue.active().length, tally.entered));
+  const setCategory = useCallback((category) => onChange({ ...view, category }), [onChange, view]);
 
   return (
     <View style={styles.bar}>
       <OldDraftNotice draft={draft} />
-      <Chips
-        label="Category"
-        choices={CATEGORIES}
-        value={view.category}
-        onChange={(category) => onChange({ ...view, category })}
-      />
+      <Chips label="Category" choices={CATEGORIES} value={view.category} onChange={setCategory} />
       <Chips
         label="Show"
         choices={filterChoices(draft.mode, tally, view.filter)}
