@@ -207,6 +207,11 @@ for (const [damage, status, spoil] of [
     409,
     rewritten((text) => text.replace('"version":1', '"version":99')),
   ],
+  [
+    'names an unknown table',
+    409,
+    rewritten((text) => text.replace('"table":"stock_levels"', '"table":"memberships"')),
+  ],
   ['fails midway', 500, rewritten((text) => text.replace('"on_hand":10', '"on_hand":-1'))],
 ]) {
   test(`restoring a file that ${damage} changes nothing`, async () => {

@@ -78,7 +78,7 @@ export async function* readSnapshot({ settings, log }, backup) {
     let previousLine;
     for await (const line of lines) {
       if (previousLine === undefined) requireHeader(JSON.parse(line), backup);
-      else if (line !== LAST_LINE) yield JSON.parse(line);
+      else if (line !== LAST_LINE) yield parseTableLine(line);
       previousLine = line;
     }
     if (previousLine !== LAST_LINE)
@@ -98,4 +98,11 @@ function requireHeader(header, backup) {
     if (header[field] !== value)
       throw new Error(`Header field ${field} is ${header[field]}, expected ${value}`);
   }
+}
+
+function parseTableLine(line) {
+  const { table, rows } = JSON.parse(line);
+  // A restore interpolates `table` into SQL.
+  if (!TABLES.includes(table)) throw new Error(`Unknown table ${JSON.stringify(table)}`);
+  return { table, rows };
 }
