@@ -3,6 +3,8 @@ import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 import { corner, gap, palette } from '../constants/theme.js';
 import { Heading } from './Card.js';
 
+export const FIRST_SCREEN_ROW_COUNT = 9;
+
 // By position, so that a new search refills the rows on screen and does not rebuild them.
 const byPosition = (_item, index) => String(index);
 const isRow = (item) => item !== undefined && !item.heading;
@@ -39,7 +41,7 @@ export default function CardList({ items, renderRow, header, footer, empty, onRe
       data={items}
       renderItem={renderItem}
       keyExtractor={byPosition}
-      initialNumToRender={9}
+      initialNumToRender={FIRST_SCREEN_ROW_COUNT}
       maxToRenderPerBatch={5}
       windowSize={5}
       // Android would drop the keyboard whenever the field in use scrolled out of view.

@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useEffect, useRef } from 'react';
 import { useMay, useTill } from '../context/TillContext.js';
-import CardList from './CardList.js';
+import CardList, { FIRST_SCREEN_ROW_COUNT } from './CardList.js';
 import { EmptyState } from './States.js';
-
-const FIRST_SCREEN_ROW_COUNT = 9;
 
 /** The rows of a `useProductSearch`. `nothing` is what to say when the filter alone leaves none. */
 export default function ProductList({

@@ -36,19 +36,12 @@ export function DeliveredRow({ row, draft }) {
         badge={<Badge tone="brand" label={signedText(qty)} />}
       />
       {countedSince && (
-        <View style={styles.aside}>
-          <Notice
-            tone="low"
-            icon="help-circle-outline"
-            text={`Counted: ${momentText(countedAt, clock.now())}. Did that count include these ${countText(qty)}?`}
-          />
-          <Segments
-            label={`Did the count include this ${product.title}?`}
-            choices={ANSWERS}
-            value={included}
-            onChange={(answer) => draft.answer(product.id, countedAt, answer)}
-          />
-        </View>
+        <InclusionQuestion
+          text={`Counted: ${momentText(countedAt, clock.now())}. Did that count include these ${countText(qty)}?`}
+          label={`Did the count include this ${product.title}?`}
+          value={included}
+          onChange={(answer) => draft.answer(product.id, countedAt, answer)}
+        />
       )}
     </>
   );
@@ -79,19 +72,25 @@ export function CountedRow({ row, draft }) {
       />
       <Notice tone="pending" text={sinceText(row)} style={styles.aside} />
       {canIncludeDelivery && (
-        <View style={styles.aside}>
-          <Notice tone="low" icon="help-circle-outline" text={question} />
-          <Segments
-            label={question}
-            choices={ANSWERS}
-            value={includedDeliveryQty > 0}
-            onChange={(isIncluded) =>
-              draft.setIncludedDeliveryQty(product.id, isIncluded ? receivedSince : 0)
-            }
-          />
-        </View>
+        <InclusionQuestion
+          text={question}
+          value={includedDeliveryQty > 0}
+          onChange={(isIncluded) =>
+            draft.setIncludedDeliveryQty(product.id, isIncluded ? receivedSince : 0)
+          }
+        />
       )}
     </>
+  );
+}
+
+/** Asks whether a count included a delivery. `label` is the accessibility label of the answers. */
+function InclusionQuestion({ text, label = text, value, onChange }) {
+  return (
+    <View style={styles.aside}>
+      <Notice tone="low" icon="help-circle-outline" text={text} />
+      <Segments label={label} choices={ANSWERS} value={value} onChange={onChange} />
+    </View>
   );
 }
 
