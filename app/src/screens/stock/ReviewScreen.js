@@ -81,7 +81,7 @@ export default function ReviewScreen({ navigation, route }) {
         tone="low"
         text={
           isOffline &&
-          `Stock has not changed yet. Your ${name} is kept on this phone, to confirm when you are online.`
+          `Not confirmed yet. Your ${name} is kept on this phone, to confirm when you are online.`
         }
       />
       <TextField label={noteLabel} value={draft.note()} onChangeText={draft.setNote} />
