@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from 'react-native-paper';
 import { corner, gap, measure, palette, tones, typeScale } from '../constants/theme.js';
@@ -11,7 +12,7 @@ const KINDS = {
   danger: { mode: 'contained', buttonColor: tones.error.ink },
 };
 
-export default function ActionButton({
+export default memo(function ActionButton({
   kind = 'main',
   label,
   spokenLabel = label,
@@ -37,7 +38,7 @@ export default function ActionButton({
       {label}
     </Button>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { borderRadius: corner.pill, borderColor: palette.line },

@@ -1,9 +1,10 @@
-import { useState } from 'react';
-import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
+import { memo, useState } from 'react';
+import { FlatList, Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import { corner, gap, palette } from '../constants/theme.js';
+import { usePagedItems } from '../hooks/usePagedItems.js';
 import { Heading } from './Card.js';
 
-export const FIRST_SCREEN_ROW_COUNT = 9;
+const FIRST_SCREEN_ROW_COUNT = 9;
 
 // By position, so that a new search refills the rows on screen and does not rebuild them.
 const byPosition = (_item, index) => String(index);
@@ -13,8 +14,29 @@ const isRow = (item) => item !== undefined && !item.heading;
 export const section = (heading, rows) => (rows.length > 0 ? [{ heading }, ...rows] : []);
 
 /** A list of any length, drawn as one card or as a card for each `section`. */
-export default function CardList({ items, renderRow, header, footer, empty, onRefresh, ...props }) {
+export default memo(function CardList({
+  items,
+  renderRow,
+  header,
+  footer,
+  empty,
+  onRefresh,
+  onScroll,
+  onEndReached,
+  ...props
+}) {
   const [refreshing, setRefreshing] = useState(false);
+  const { pagedItems, hasMore, showNextPage, showFirstPage } = usePagedItems(items);
+
+  function handleScroll(event) {
+    if (event.nativeEvent.contentOffset.y <= 0) showFirstPage();
+    onScroll?.(event);
+  }
+
+  function handleEndReached() {
+    showNextPage();
+    if (!hasMore) onEndReached?.();
+  }
 
   function refresh() {
     setRefreshing(true);
@@ -23,27 +45,28 @@ export default function CardList({ items, renderRow, header, footer, empty, onRe
 
   const renderItem = ({ item, index }) =>
     isRow(item) ? (
-      <View
-        style={[
-          styles.row,
-          isRow(items[index - 1]) ? styles.ruled : styles.first,
-          !isRow(items[index + 1]) && styles.last,
-        ]}
-      >
-        {renderRow(item, index)}
-      </View>
+      <CardRow
+        item={item}
+        index={index}
+        isFirst={!isRow(items[index - 1])}
+        isLast={!isRow(items[index + 1])}
+        renderRow={renderRow}
+      />
     ) : (
       <Heading>{item.heading}</Heading>
     );
 
   return (
     <FlatList
-      data={items}
+      data={pagedItems}
       renderItem={renderItem}
       keyExtractor={byPosition}
       initialNumToRender={FIRST_SCREEN_ROW_COUNT}
       maxToRenderPerBatch={5}
-      windowSize={5}
+      windowSize={3}
+      onScroll={handleScroll}
+      onEndReached={handleEndReached}
+      onEndReachedThreshold={1}
       // Android would drop the keyboard whenever the field in use scrolled out of view.
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
@@ -55,20 +78,35 @@ export default function CardList({ items, renderRow, header, footer, empty, onRe
           <RefreshControl refreshing={refreshing} onRefresh={refresh} colors={[palette.brand]} />
         )
       }
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, items.length > 0 && styles.filled]}
       tabIndex={0}
       {...props}
     />
   );
-}
+});
+
+const CardRow = memo(function CardRow({ item, index, isFirst, isLast, renderRow }) {
+  return (
+    <View style={[styles.row, isFirst ? styles.first : styles.ruled, isLast && styles.last]}>
+      {renderRow(item, index)}
+    </View>
+  );
+});
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: gap.medium },
+  // A browser lays out every child of a flex column again when one of them changes.
+  filled: Platform.select({ web: { display: 'block' }, default: {} }),
   header: { paddingVertical: gap.medium, gap: gap.small },
-  row: { backgroundColor: palette.card, overflow: 'hidden' },
+  row: { backgroundColor: palette.card },
   ruled: { borderTopWidth: 1, borderTopColor: palette.line },
-  first: { borderTopLeftRadius: corner.card, borderTopRightRadius: corner.card },
+  first: {
+    overflow: 'hidden',
+    borderTopLeftRadius: corner.card,
+    borderTopRightRadius: corner.card,
+  },
   last: {
+    overflow: 'hidden',
     borderBottomLeftRadius: corner.card,
     borderBottomRightRadius: corner.card,
     marginBottom: gap.medium,

@@ -15,27 +15,35 @@ export default memo(function Chips({ label, choices, value, onChange }) {
       style={styles.strip}
       contentContainerStyle={styles.row}
     >
-      {choices.map((choice) => {
-        const picked = choice.value === value;
-        return (
-          <Pressable
-            key={choice.value}
-            role="radio"
-            aria-checked={picked}
-            onPress={() => onChange(choice.value)}
-            style={styles.target}
-          >
-            {({ pressed }) => (
-              <View style={[styles.pill, pressed && styles.pressed, picked && styles.picked]}>
-                <Text size="small" weight="strong" tone={picked ? 'solid' : 'plain'} centred>
-                  {choice.label}
-                </Text>
-              </View>
-            )}
-          </Pressable>
-        );
-      })}
+      {choices.map((choice) => (
+        <Chip
+          key={choice.value}
+          value={choice.value}
+          label={choice.label}
+          isPicked={choice.value === value}
+          onPick={onChange}
+        />
+      ))}
     </ScrollView>
+  );
+});
+
+const Chip = memo(function Chip({ value, label, isPicked, onPick }) {
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={isPicked}
+      onPress={() => onPick(value)}
+      style={styles.target}
+    >
+      {({ pressed }) => (
+        <View style={[styles.pill, pressed && styles.pressed, isPicked && styles.picked]}>
+          <Text size="small" weight="strong" tone={isPicked ? 'solid' : 'plain'} centred>
+            {label}
+          </Text>
+        </View>
+      )}
+    </Pressable>
   );
 });
 

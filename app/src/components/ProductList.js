@@ -1,10 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useEffect, useRef } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { useMay, useTill } from '../context/TillContext.js';
-import CardList, { FIRST_SCREEN_ROW_COUNT } from './CardList.js';
+import CardList from './CardList.js';
 import { EmptyState } from './States.js';
 
-/** The rows of a `useProductSearch`. `nothing` is what to say when the filter alone leaves none. */
+// More than fit above a phone's keyboard or the cart.
+const URGENT_ROW_COUNT = 7;
+
+/**
+ * The rows of a `useProductSearch`. `nothing` is what to say when the filter alone leaves none.
+ * With a stable `renderRow(productId)`, the list renders only when its products change.
+ */
 export default function ProductList({
   listing,
   nothing = 'No products here',
@@ -16,40 +22,59 @@ export default function ProductList({
   const { sync } = useTill();
   const ownRef = useRef(null);
   const list = listRef ?? ownRef;
-  const scrolled = useRef(false);
+  const isScrolled = useRef(false);
+  const { products, listKey, relist } = listing;
+  const hasQuery = listing.query !== '';
 
   useEffect(() => {
-    if (scrolled.current) list.current.scrollToOffset({ offset: 0, animated: false });
-  }, [list, listing.listKey]);
+    if (isScrolled.current) list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [list, listKey]);
 
-  // Rows below the first screen update in a low-priority render, so that a keystroke paints sooner.
-  const deferredIds = useDeferredValue(listing.ids);
-  function renderPrioritizedRow(id, index) {
-    const isDeferred = index >= FIRST_SCREEN_ROW_COUNT && index < deferredIds.length;
-    return renderRow(isDeferred ? deferredIds[index] : id);
-  }
+  const handleScroll = useCallback(({ nativeEvent }) => {
+    isScrolled.current = nativeEvent.contentOffset.y > 0;
+  }, []);
+  const refresh = useCallback(() => sync.run().then(relist), [sync, relist]);
 
-  const empty = listing.query ? (
-    <NoMatchState offersAddProduct={offersAddProduct} />
-  ) : (
-    <EmptyState
-      icon="bottle-wine-outline"
-      title={nothing}
-      message="Choose another filter to see more."
-    />
+  const renderProduct = useCallback(
+    ({ id }, index) =>
+      index < URGENT_ROW_COUNT ? (
+        renderRow(id)
+      ) : (
+        <DeferredRow productId={id} renderRow={renderRow} />
+      ),
+    [renderRow],
+  );
+
+  const empty = useMemo(
+    () =>
+      hasQuery ? (
+        <NoMatchState offersAddProduct={offersAddProduct} />
+      ) : (
+        <EmptyState
+          icon="bottle-wine-outline"
+          title={nothing}
+          message="Choose another filter to see more."
+        />
+      ),
+    [hasQuery, offersAddProduct, nothing],
   );
 
   return (
     <CardList
       {...props}
       ref={list}
-      items={listing.ids}
-      renderRow={renderPrioritizedRow}
+      items={products}
+      renderRow={renderProduct}
       empty={empty}
-      onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y > 0)}
-      onRefresh={() => sync.run().then(listing.relist)}
+      onScroll={handleScroll}
+      onRefresh={refresh}
     />
   );
+}
+
+/** Changes product in a low-priority render, so that the rows above it paint first. */
+function DeferredRow({ productId, renderRow }) {
+  return renderRow(useDeferredValue(productId));
 }
 
 function NoMatchState({ offersAddProduct }) {

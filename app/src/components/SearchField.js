@@ -12,10 +12,16 @@ export default function SearchField({
   value,
   onChangeText,
   onEnter,
+  onFocus,
 }) {
   const input = useRef(null);
   const [focused, setFocused] = useState(false);
   useImperativeHandle(ref, () => input.current);
+
+  function handleFocus() {
+    setFocused(true);
+    onFocus?.();
+  }
 
   return (
     <Line style={[styles.pill, focused && styles.focused]}>
@@ -29,7 +35,7 @@ export default function SearchField({
         value={value}
         onChangeText={onChangeText}
         onSubmitEditing={({ nativeEvent }) => onEnter?.(nativeEvent.text) || input.current.blur()}
-        onFocus={() => setFocused(true)}
+        onFocus={handleFocus}
         onBlur={() => setFocused(false)}
         blurOnSubmit={false}
         returnKeyType="search"

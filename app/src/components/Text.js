@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { faces, tones, typeScale } from '../constants/theme.js';
 
@@ -7,7 +8,7 @@ const sheetOf = (tokens, styleOf) =>
   );
 
 /** `figures` gives digits one width, for numbers in columns. */
-export default function Text({
+export default memo(function Text({
   size = 'body',
   weight = 'regular',
   tone = 'plain',
@@ -32,7 +33,7 @@ export default function Text({
       ]}
     />
   );
-}
+});
 
 const sizes = sheetOf(typeScale, (size) => ({ ...size }));
 const weights = sheetOf(faces, (fontFamily) => ({ fontFamily }));

@@ -1,47 +1,41 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTillValue } from '../context/TillContext.js';
 import { search } from '../services/catalogue/search.js';
+import { getSearchIndex } from '../services/catalogue/searchIndex.js';
 
-export const inCategory = (category) => (product) =>
-  category === 'all' || product.category === category;
+const haveSameItems = (a, b) => a.length === b.length && a.every((item, i) => item === b[i]);
 
 /**
- * The search text and the ids of the products to list. Rows must not move under a thumb when a
- * sync lands, so the list is chosen again only when the user does something: searches, changes
- * the filter (named by `filterKey`), returns to the screen or calls `relist`.
+ * The search text and the `products` to list, which pass the optional `matches(product)`. Rows
+ * must not move under a thumb when a sync lands, so the list is chosen again only when the user
+ * searches, changes the filter (named by `filterKey`), returns to the screen or calls `relist`.
  */
 export function useProductSearch(filterKey, matches, { archived = false } = {}) {
-  const products = useTillValue(({ catalogue }) =>
-    archived ? catalogue.all() : catalogue.active(),
-  );
+  const source = useTillValue(({ catalogue }) => (archived ? catalogue.all() : catalogue.active()));
   const isFocused = useIsFocused();
   const [query, setQuery] = useState('');
-  const [round, setRound] = useState(0);
+  const [relistCount, setRelistCount] = useState(0);
+  const relist = useCallback(() => setRelistCount((count) => count + 1), []);
+  const listKey = `${filterKey}/${relistCount}/${query}`;
 
-  const listKey = `${filterKey}/${round}/${query}`;
-  const choose = () => ({
-    listKey,
-    products,
-    isFocused,
-    ids: search(products, query)
-      .filter(matches)
-      .map(({ id }) => id),
-  });
-  const [held, hold] = useState(choose);
+  function createResult(previousProducts = []) {
+    const found = search(source, query);
+    const products = matches ? found.filter(matches) : found;
+    // An unchanged result keeps its identity, so that the memoized list does not render.
+    const isUnchanged = products === previousProducts || haveSameItems(products, previousProducts);
+    return { listKey, source, isFocused, products: isUnchanged ? previousProducts : products };
+  }
 
-  let listed = held;
-  const hasReturned = isFocused && !held.isFocused;
-  const wasEmpty = held.ids.length === 0 && held.products !== products;
-  if (held.listKey !== listKey || hasReturned || wasEmpty) listed = choose();
-  else if (held.isFocused !== isFocused) listed = { ...held, isFocused };
-  if (listed !== held) hold(listed);
+  const [result, setResult] = useState(createResult);
+  const hasReturned = isFocused && !result.isFocused;
+  const wasEmpty = result.products.length === 0 && result.source !== source;
+  if (result.listKey !== listKey || hasReturned || wasEmpty)
+    setResult(createResult(result.products));
+  else if (result.isFocused !== isFocused) setResult({ ...result, isFocused });
 
-  return {
-    query,
-    setQuery,
-    ids: listed.ids,
-    listKey,
-    relist: () => setRound((count) => count + 1),
-  };
+  // For the search field's focus event: the index is then built while the keyboard opens.
+  const prepareSearch = () => setTimeout(() => getSearchIndex(source));
+
+  return { query, setQuery, prepareSearch, products: result.products, listKey, relist };
 }

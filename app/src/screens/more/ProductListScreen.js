@@ -15,6 +15,8 @@ const SHELVES = [
   { value: true, label: 'Archived' },
 ];
 
+const renderPriceRow = (id) => <PriceRow id={id} />;
+
 export default function ProductListScreen({ navigation }) {
   const [archived, setArchived] = useState(false);
   const listing = useProductSearch(archived, (product) => product.archived === archived, {
@@ -33,13 +35,17 @@ export default function ProductListScreen({ navigation }) {
       }
     >
       <ListTools>
-        <SearchField value={listing.query} onChangeText={listing.setQuery} />
+        <SearchField
+          value={listing.query}
+          onFocus={listing.prepareSearch}
+          onChangeText={listing.setQuery}
+        />
         <Chips label="Show" choices={SHELVES} value={archived} onChange={setArchived} />
       </ListTools>
       <ProductList
         listing={listing}
         nothing={archived ? 'Nothing is archived' : undefined}
-        renderRow={(id) => <PriceRow id={id} />}
+        renderRow={renderPriceRow}
       />
     </Page>
   );

@@ -10,7 +10,7 @@ import SearchField from '../../components/SearchField.js';
 import { CATEGORY_CHOICES } from '../../constants/choices.js';
 import { usePrompts } from '../../context/PromptContext.js';
 import { useTill, useTillValue } from '../../context/TillContext.js';
-import { inCategory, useProductSearch } from '../../hooks/useProductSearch.js';
+import { useProductSearch } from '../../hooks/useProductSearch.js';
 import { useIsCramped } from '../../hooks/useRoom.js';
 import { useScanner } from '../../hooks/useScanner.js';
 import { countText } from '../../utils/words.js';
@@ -26,7 +26,8 @@ export default memo(function Shelf({ ref, onAdd }) {
   const usedScanner = useRef(false);
   const [category, setCategory] = useState('all');
   const [refused, setRefused] = useState();
-  const listing = useProductSearch(category, inCategory(category));
+  const isInCategory = (product) => product.category === category;
+  const listing = useProductSearch(category, category === 'all' ? undefined : isInCategory);
 
   const add = useCallback(
     (productId) => {
@@ -42,6 +43,13 @@ export default memo(function Shelf({ ref, onAdd }) {
       return problem;
     },
     [account, cart, stock, onAdd, tell],
+  );
+
+  const renderRow = useCallback(
+    (id) => (
+      <ShelfRow id={id} refused={refused?.productId === id ? refused : undefined} onAdd={add} />
+    ),
+    [refused, add],
   );
 
   const scanner = useScanner({
@@ -71,6 +79,7 @@ export default memo(function Shelf({ ref, onAdd }) {
         <SearchField
           ref={searchField}
           value={listing.query}
+          onFocus={listing.prepareSearch}
           onChangeText={scanner.onChangeText}
           onEnter={scanner.onEnter}
         />
@@ -79,13 +88,7 @@ export default memo(function Shelf({ ref, onAdd }) {
         )}
         <Notice {...scanner.notice} />
       </ListTools>
-      <ProductList
-        offersAddProduct
-        listing={listing}
-        renderRow={(id) => (
-          <ShelfRow id={id} refused={refused?.productId === id ? refused : undefined} onAdd={add} />
-        )}
-      />
+      <ProductList offersAddProduct listing={listing} renderRow={renderRow} />
     </>
   );
 });

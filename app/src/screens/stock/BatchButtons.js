@@ -4,34 +4,35 @@ import ActionButton from '../../components/ActionButton.js';
 import { usePrompts } from '../../context/PromptContext.js';
 import { useTillValue } from '../../context/TillContext.js';
 import { plural } from '../../utils/words.js';
-import { tallyOf } from './batchFilters.js';
+
 import { BATCH_NAMES } from './useBatch.js';
+
+function getReviewButtonProps(draft) {
+  const { validCount, invalidCount } = draft.getTally();
+  if (invalidCount > 0)
+    return { kind: 'danger', label: `Fix ${plural(invalidCount, 'row')} first` };
+  const showsCount = draft.mode === 'receive' && validCount > 0;
+  const subject = showsCount ? plural(validCount, 'product') : BATCH_NAMES[draft.mode];
+  return { kind: 'main', label: `Review ${subject}`, disabled: validCount === 0 };
+}
 
 export function ReviewButton({ draft, onMistakes }) {
   const navigation = useNavigation();
-  const { entered, wrong } = useTillValue(() => tallyOf(draft));
-  if (wrong > 0)
-    return (
-      <ActionButton
-        kind="danger"
-        label={`Fix ${plural(wrong, 'row')} first`}
-        onPress={onMistakes}
-      />
-    );
+  const buttonProps = useTillValue(() => getReviewButtonProps(draft));
 
   function review() {
     Keyboard.dismiss();
     navigation.navigate('Review', { mode: draft.mode });
   }
 
-  const what =
-    draft.mode === 'receive' && entered > 0 ? plural(entered, 'product') : BATCH_NAMES[draft.mode];
-  return <ActionButton label={`Review ${what}`} disabled={entered === 0} onPress={review} />;
+  return (
+    <ActionButton {...buttonProps} onPress={buttonProps.kind === 'danger' ? onMistakes : review} />
+  );
 }
 
 export function ClearDraftButton({ draft }) {
   const { ask } = usePrompts();
-  const hasRows = useTillValue(() => draft.rows().length > 0);
+  const hasRows = useTillValue(() => draft.getTally().rowCount > 0);
 
   async function clear() {
     const title = `Clear this ${BATCH_NAMES[draft.mode]}?`;

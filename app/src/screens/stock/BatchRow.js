@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { productLabel, sizeLabel } from '@corktally/rules/products';
 import Line from '../../components/Line.js';
@@ -24,6 +24,10 @@ export default memo(function BatchRow({ draft, productId, rows, autoFocus }) {
     draft.row(productId),
   ]);
   useEffect(() => rows?.register(productId, field.current), [rows, productId]);
+  const toggleCases = useCallback(
+    () => setCasesOf((current) => (current === productId ? null : productId)),
+    [productId],
+  );
   if (!product) return null;
 
   const isCount = draft.mode === 'count';
@@ -68,11 +72,7 @@ export default memo(function BatchRow({ draft, productId, rows, autoFocus }) {
             {isCount && isEntered && <DifferenceBadge difference={value - row.expected} />}
           </Line>
         </View>
-        <CasesButton
-          productName={name}
-          isExpanded={inCases}
-          onPress={() => setCasesOf(inCases ? null : productId)}
-        />
+        <CasesButton productName={name} isExpanded={inCases} onPress={toggleCases} />
         <NumberField
           ref={field}
           label={`${isCount ? 'Counted' : 'Received'} ${name}`}
@@ -98,7 +98,7 @@ export default memo(function BatchRow({ draft, productId, rows, autoFocus }) {
 });
 
 /** Drawn as a filled pill: as plain text it reads as the label of the input next to it. */
-function CasesButton({ productName, isExpanded, onPress }) {
+const CasesButton = memo(function CasesButton({ productName, isExpanded, onPress }) {
   const tone = isExpanded ? 'solid' : 'brand';
   return (
     <Pressable
@@ -119,7 +119,7 @@ function CasesButton({ productName, isExpanded, onPress }) {
       </Text>
     </Pressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { gap: gap.small, paddingHorizontal: 14, paddingVertical: 12 },

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import ActionButton from '../../components/ActionButton.js';
 import Notice from '../../components/Notice.js';
@@ -8,7 +8,7 @@ import SearchField from '../../components/SearchField.js';
 import { gap } from '../../constants/theme.js';
 import { useShop, useTill, useTillValue } from '../../context/TillContext.js';
 import { useHeader } from '../../hooks/useHeader.js';
-import { inCategory, useProductSearch } from '../../hooks/useProductSearch.js';
+import { useProductSearch } from '../../hooks/useProductSearch.js';
 import { useScanner } from '../../hooks/useScanner.js';
 import { dotted } from '../../utils/words.js';
 import { ClearDraftButton, ReviewButton } from './BatchButtons.js';
@@ -29,7 +29,7 @@ export default function BatchScreen({ navigation, route }) {
   const [view, setView] = useState({ filter: route.params.filter ?? 'all', category: 'all' });
 
   const passes = batchFilter(view.filter, draft, stock);
-  const isInCategory = inCategory(view.category);
+  const isInCategory = ({ category }) => view.category === 'all' || category === view.category;
   // A product archived since its row was typed stays, or that row could never be changed.
   const matches = (product) =>
     (!product.archived || draft.row(product.id)) && isInCategory(product) && passes(product.id);
@@ -43,16 +43,21 @@ export default function BatchScreen({ navigation, route }) {
       rows.expect(product.id);
     },
   });
-  const { list, rows } = useRowFocus(listing.ids, () => {
+  const { list, rows } = useRowFocus(listing.products, () => {
     if (!listing.query) return Keyboard.dismiss();
     // The end of a search or a scan: get ready for the next one.
     scanner.onChangeText('');
     searchField.current.focus();
   });
 
+  const renderRow = useCallback(
+    (id) => <BatchRow draft={draft} productId={id} rows={rows} />,
+    [draft, rows],
+  );
+
   const draftStatus = useTillValue(() => {
     if (drafts.isFailing()) return 'phone full, draft not saved';
-    return draft.rows().length > 0 ? 'draft saved' : '';
+    return draft.getTally().rowCount > 0 ? 'draft saved' : '';
   });
   useHeader(TITLES[mode], dotted(useShop().name, draftStatus));
   useLayoutEffect(
@@ -76,6 +81,7 @@ export default function BatchScreen({ navigation, route }) {
         <SearchField
           ref={searchField}
           value={listing.query}
+          onFocus={listing.prepareSearch}
           onChangeText={scanner.onChangeText}
           onEnter={scanner.onEnter}
         />
@@ -84,7 +90,7 @@ export default function BatchScreen({ navigation, route }) {
       <ProductList
         listRef={list}
         listing={listing}
-        renderRow={(id) => <BatchRow draft={draft} productId={id} rows={rows} />}
+        renderRow={renderRow}
         // In the list, so that they scroll out of the way of the keyboard on a small phone.
         ListHeaderComponent={
           <BatchFilterBar draft={draft} view={view} onChange={setView}>

@@ -9,9 +9,7 @@ const OLD_MS = 60 * 60_000;
 /** Says so when the numbers on screen were left over from long ago, and never confirmed. */
 export default function OldDraftNotice({ draft }) {
   const [openedAt] = useState(useTill().clock.now);
-  const startedAt = useTillValue(() =>
-    draft.rows().reduce((first, row) => Math.min(first, row.at), openedAt),
-  );
+  const startedAt = useTillValue(() => Math.min(draft.getTally().startedAt, openedAt));
   if (openedAt - startedAt < OLD_MS) return null;
   return (
     <Notice

@@ -19,16 +19,16 @@ import UnconfirmedBatchNotice from './UnconfirmedBatchNotice.js';
 
 const NO_SUMMARY = { all: 0, low: 0, out: 0, flagged: 0 };
 
+const renderStockRow = (id) => <StockRow id={id} />;
+
 export default function StockScreen({ navigation }) {
   const { stock } = useTill();
   const mayMoveStock = useMay('moveStock');
   const isFocused = useIsFocused();
   const isCramped = useIsCramped();
   const [filter, setFilter] = useState('all');
-  const listing = useProductSearch(
-    filter,
-    ({ id }) => filter === 'all' || stock.standing(id).status === filter,
-  );
+  const hasStatus = ({ id }) => stock.standing(id).status === filter;
+  const listing = useProductSearch(filter, filter === 'all' ? undefined : hasStatus);
 
   // Going through every product is not worth doing behind another screen.
   const [shown, setShown] = useState(NO_SUMMARY);
@@ -71,14 +71,18 @@ export default function StockScreen({ navigation }) {
             />
           </Line>
         )}
-        <SearchField value={listing.query} onChangeText={listing.setQuery} />
+        <SearchField
+          value={listing.query}
+          onFocus={listing.prepareSearch}
+          onChangeText={listing.setQuery}
+        />
         <Chips label="Show" choices={filters} value={filter} onChange={setFilter} />
       </ListTools>
       <ProductList
         offersAddProduct
         listing={listing}
         nothing={filter === 'all' ? undefined : `Nothing is ${filter}`}
-        renderRow={(id) => <StockRow id={id} />}
+        renderRow={renderStockRow}
       />
       {/* Below the list, so that a notice that appears after a sync shifts no row. */}
       {mayMoveStock && !isCramped && (

@@ -7,7 +7,7 @@ import { BATCH_NAMES, useBatchDraft } from './useBatch.js';
 export default function UnconfirmedBatchNotice({ mode, style }) {
   const navigation = useNavigation();
   const draft = useBatchDraft(mode);
-  const hasRows = useTillValue(() => draft.rows().length > 0);
+  const hasRows = useTillValue(() => draft.getTally().rowCount > 0);
   if (!hasRows) return null;
 
   return (

@@ -1,6 +1,5 @@
+import { isDifferent } from '../../services/stock/batchTally.js';
 import { countText } from '../../utils/words.js';
-
-const differs = (row) => !row.error && row.qty !== row.expected;
 
 /** Returns a test of whether a product passes one of the filters of Receive or Count. */
 export function batchFilter(filter, draft, stock) {
@@ -12,27 +11,21 @@ export function batchFilter(filter, draft, stock) {
     negative: (id) => stock.standing(id).flagged,
     entered: isEntered,
     blank: (id) => !isEntered(id),
-    different: (id) => isEntered(id) && entry(id).value !== draft.row(id).expected,
+    different: (id) => isEntered(id) && isDifferent(draft.getParsedRow(id)),
     wrong: (id) => Boolean(entry(id).error),
   }[filter];
 }
 
-export function tallyOf(draft) {
-  const rows = draft.rows();
-  const wrong = rows.filter((row) => row.error).length;
-  return { entered: rows.length - wrong, different: rows.filter(differs).length, wrong };
-}
-
-export function filterChoices(mode, { entered, different, wrong }, current) {
+export function filterChoices(mode, { validCount, differentCount, invalidCount }, current) {
   const labels = {
     all: 'All',
-    wrong: (wrong > 0 || current === 'wrong') && `To fix ${countText(wrong)}`,
+    wrong: (invalidCount > 0 || current === 'wrong') && `To fix ${countText(invalidCount)}`,
     ...(mode === 'receive'
-      ? { short: 'Low or out', entered: `Entered ${countText(entered)}` }
+      ? { short: 'Low or out', entered: `Entered ${countText(validCount)}` }
       : {
           negative: current === 'negative' && 'Negative stock',
           blank: 'Not counted',
-          different: `Different ${countText(different)}`,
+          different: `Different ${countText(differentCount)}`,
         }),
   };
   return Object.entries(labels)

@@ -2,24 +2,27 @@ import { useEffect, useMemo, useRef } from 'react';
 import { Keyboard } from 'react-native';
 
 /**
- * Moves the keyboard from row to row of a list of product `ids`, and keeps the row in use in
+ * Moves the keyboard from row to row of a list of `products`, and keeps the row in use in
  * view. After the last row it calls `onEnd`.
  */
-export function useRowFocus(ids, onEnd) {
+export function useRowFocus(products, onEnd) {
   const list = useRef(null);
   const latest = useRef(null);
   const inUse = useRef(null);
   const wanted = useRef(null);
   useEffect(() => {
-    latest.current = { ids, onEnd };
+    latest.current = { products, onEnd };
   });
 
   const rows = useMemo(() => {
     const fields = new Map();
 
+    const findIndex = (id) => latest.current.products.findIndex((product) => product.id === id);
+
+    // scrollToItem ignores a product that is past the list's page, where scrollToIndex throws.
     function reveal(id) {
-      const index = latest.current.ids.indexOf(id);
-      if (index >= 0) list.current?.scrollToIndex({ index, viewPosition: 0.5 });
+      const item = latest.current.products[findIndex(id)];
+      if (item) list.current?.scrollToItem({ item, viewPosition: 0.5 });
     }
 
     /** Focuses the row's field: now, or as soon as the row is drawn. */
@@ -49,7 +52,7 @@ export function useRowFocus(ids, onEnd) {
       },
 
       next(id) {
-        const following = latest.current.ids[latest.current.ids.indexOf(id) + 1];
+        const following = latest.current.products[findIndex(id) + 1]?.id;
         if (!following) return latest.current.onEnd();
         goTo(following);
         return reveal(following);

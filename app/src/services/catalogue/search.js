@@ -1,6 +1,10 @@
 import { productTitle } from '@corktally/rules/products';
 import { plainDigits } from '@corktally/rules/typedNumbers';
-import { findByBarcodeKey, findPrefixCandidates } from './searchIndex.js';
+import { findByBarcodeKey, findByWordPrefix } from './searchIndex.js';
+
+const MIN_BARCODE_PART_LENGTH = 4;
+
+const lastPartSearches = new WeakMap();
 
 // Letters that NFD does not take apart.
 const PLAIN_LETTERS = { ø: 'o', ł: 'l', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe' };
@@ -65,22 +69,42 @@ export function search(products, text) {
   // A short shop code, such as 750, must not hide the products that it also describes.
   if (scanned[0]?.barcodeKey.length > 5) return scanned;
 
-  const starts = words.map((word) => ` ${word}`);
-  const candidates = scanned.length > 0 ? products : findPrefixCandidates(products, words[0]);
-  const byStart = candidates.filter(
-    (product) =>
-      starts.every((start) => product.words.includes(start)) || scanned.includes(product),
-  );
-  if (byStart.length > 0) return byStart;
+  const byStart = findByWordStarts(products, words);
+  if (scanned.length > 0) {
+    const matches = new Set([...byStart, ...scanned]);
+    return products.filter((product) => matches.has(product));
+  }
+  return byStart.length > 0 ? byStart : findByParts(products, words);
+}
 
+function findByWordStarts(products, [firstWord, ...otherWords]) {
+  const candidates = findByWordPrefix(products, firstWord);
+  if (otherWords.length === 0) return candidates;
+  const starts = otherWords.map((word) => ` ${word}`);
+  return candidates.filter((product) => starts.every((start) => product.words.includes(start)));
+}
+
+function findByParts(products, words) {
+  let matches = products;
+  for (const word of words) matches = findByPart(matches, word);
+  return matches;
+}
+
+function findByPart(products, word) {
   // Numbers still match from their start: 750 is not 1750.
-  const parts = words.map((word) => [/^\d/.test(word) ? ` ${word}` : word, barcodeKey(word)]);
-  return products.filter((product) =>
-    parts.every(
-      ([word, code]) =>
-        (code.length > 3 && product.barcodeKey.includes(code)) || product.words.includes(word),
-    ),
+  const part = /^\d/.test(word) ? ` ${word}` : word;
+  const code = barcodeKey(word);
+  if (code.length < MIN_BARCODE_PART_LENGTH)
+    return products.filter((product) => product.words.includes(part));
+
+  // A scanner types a barcode digit by digit, and each digit can only narrow the last result.
+  const last = lastPartSearches.get(products);
+  const candidates = last && word.startsWith(last.word) ? last.matches : products;
+  const matches = candidates.filter(
+    (product) => product.barcodeKey.includes(code) || product.words.includes(part),
   );
+  lastPartSearches.set(products, { word, matches });
+  return matches;
 }
 
 const BRANDS_OFFERED = 6;

@@ -5,9 +5,13 @@
 import { BATCH_QTY } from '@corktally/rules/stock';
 import { parseQuantity, parseWholeNumber } from '@corktally/rules/typedNumbers';
 import { bucketOf } from '../localStore.js';
+import { addTallies, tallyRows } from './batchTally.js';
 
 const rowsKey = (batchId, productId) => `rows:${batchId}:${bucketOf(productId)}`;
 const caseSizesKey = (productId) => `caseSizes:${bucketOf(productId)}`;
+
+// Buckets are immutable, so a keystroke parses only the one that it replaced.
+const parsedBuckets = new WeakMap();
 
 export function dropOrphanRows(drafts) {
   const live = new Set(drafts.keys('batch:').map((key) => drafts.get(key).id));
@@ -82,21 +86,27 @@ export function openBatchDraft(
     return entry?.text.trim() ? parseQuantity(entry.text, BATCH_QTY[mode]) : {};
   }
 
-  // Reading every row again on each keystroke would slow a long count down.
-  const readBuckets = new WeakMap();
-  function rowsIn(bucket) {
-    if (!readBuckets.has(bucket)) {
-      const rows = Object.entries(bucket).map(([productId, entry]) => {
-        const { value, error } = read(entry);
-        const qty = entry.includedDeliveryQty ? value - entry.includedDeliveryQty : value;
-        return { ...entry, productId, qty, error };
-      });
-      readBuckets.set(
-        bucket,
-        rows.filter(({ qty, error }) => qty !== undefined || error),
-      );
-    }
-    return readBuckets.get(bucket);
+  function parseBucket(bucket) {
+    const rows = Object.entries(bucket)
+      .filter(([productId]) => catalogue.product(productId))
+      .map(([productId, entry]) => parseRow(productId, entry))
+      .filter(({ qty, error }) => qty !== undefined || error);
+    return { rows, tally: tallyRows(rows), products: catalogue.all() };
+  }
+
+  function parseRow(productId, entry) {
+    const { value, error } = read(entry);
+    const qty = entry.includedDeliveryQty ? value - entry.includedDeliveryQty : value;
+    return { ...entry, productId, qty, error };
+  }
+
+  function getParsedBuckets() {
+    return drafts.keys(`rows:${head()?.id}:`).map((bucketKey) => {
+      const bucket = drafts.get(bucketKey);
+      if (parsedBuckets.get(bucket)?.products !== catalogue.all())
+        parsedBuckets.set(bucket, parseBucket(bucket));
+      return parsedBuckets.get(bucket);
+    });
   }
 
   return {
@@ -111,11 +121,9 @@ export function openBatchDraft(
     type: (productId, text) => enter(productId, text ? { text } : undefined),
 
     /** Every row that is not blank, with its `qty` or `error`. */
-    rows: () =>
-      drafts
-        .keys(`rows:${head()?.id}:`)
-        .flatMap((bucketKey) => rowsIn(drafts.get(bucketKey)))
-        .filter(({ productId }) => catalogue.product(productId)),
+    rows: () => getParsedBuckets().flatMap(({ rows }) => rows),
+    getParsedRow: (productId) => parseRow(productId, row(productId)),
+    getTally: () => addTallies(getParsedBuckets().map(({ tally }) => tally)),
 
     typeCases(productId, parts) {
       const sizes = drafts.get(caseSizesKey(productId));
