@@ -1,8 +1,9 @@
 /** Puts the phone's services together. Screens reach all of them through the till. */
-import { createStore } from 'zustand/vanilla';
+
 import { createAccount } from './account.js';
 import { createCatalogue } from './catalogue/catalogue.js';
 import { createShopCache } from './catalogue/shopCache.js';
+import { createChangeStore } from './changeStore.js';
 import { createClock } from './clock.js';
 import { createDrafts } from './drafts.js';
 import { createLocalStore, succeeds } from './localStore.js';
@@ -20,8 +21,7 @@ import { runSyncRound } from './syncRound.js';
  * `connect(token)` returns the backend interface, and `storage` has AsyncStorage's.
  */
 export async function openTill({ connect, storage, deviceNow, newId, clearFiles }) {
-  const store = createStore(() => ({ revision: 0 }));
-  const changed = () => store.setState(({ revision }) => ({ revision: revision + 1 }));
+  const { store, notify: changed, deferNotifications } = createChangeStore();
 
   // When storage is short, other shops' caches give way first, and then the open one's.
   const freeSpace = async () =>
@@ -68,6 +68,7 @@ export async function openTill({ connect, storage, deviceNow, newId, clearFiles 
   return {
     ...parts,
     store,
+    deferNotifications,
     sync,
     sales,
     cart,

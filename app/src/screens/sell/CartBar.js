@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Keyboard, Pressable, StyleSheet } from 'react-native';
 import { unitCount } from '@corktally/rules/sales';
 import Icon from '../../components/Icon.js';
@@ -30,16 +30,12 @@ function warningOf({ cart, catalogue }) {
 }
 
 /** The bottom of Sell on a phone: the cart in short, or the last sale while it can be voided. */
-export default function CartBar({ onSold }) {
+export default memo(function CartBar({ onSold }) {
   const isEmpty = useTillValue(({ cart }) => cart.current().lines.length === 0);
-  return isEmpty ? <LastSaleBar /> : <FilledCartBar onSold={onSold} />;
-}
-
-function FilledCartBar({ onSold }) {
-  const items = useTillValue(({ cart }) => plural(unitCount(cart.current().lines), 'item'));
   const warning = useTillValue(warningOf);
   const isCramped = useIsCramped();
   const [isOpen, setOpen] = useState(false);
+  if (isOpen && isEmpty) setOpen(false);
 
   function open() {
     Keyboard.dismiss();
@@ -54,31 +50,43 @@ function FilledCartBar({ onSold }) {
     );
   }
   return (
-    <Tray style={styles.tray}>
-      <Pressable
-        role="button"
-        onPress={open}
-        style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
-      >
-        <Line style={styles.words}>
-          <Text weight="strong" style={styles.shrink}>
-            {items} ·{' '}
-            <Text weight="strong" tone="brand">
-              Edit&nbsp;cart
-            </Text>
-          </Text>
-          <Icon name="chevron-up" tone="brand" />
-        </Line>
-        <CartTotal />
-      </Pressable>
-      <Notice {...warning} />
-      {!isCramped && <Checkout onSold={onSold} />}
-    </Tray>
+    <>
+      {isEmpty && <LastSaleBar />}
+      {/* Hidden and not unmounted, so that the first tap of a sale has less to render. */}
+      <Tray style={[styles.tray, isEmpty && styles.hidden]}>
+        <Pressable
+          role="button"
+          onPress={open}
+          style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
+        >
+          <Line style={styles.words}>
+            <ItemCount />
+            <Icon name="chevron-up" tone="brand" />
+          </Line>
+          <CartTotal />
+        </Pressable>
+        <Notice {...warning} />
+        {!isCramped && <Checkout onSold={onSold} />}
+      </Tray>
+    </>
+  );
+});
+
+function ItemCount() {
+  const label = useTillValue(({ cart }) => plural(unitCount(cart.current().lines), 'item'));
+  return (
+    <Text weight="strong" style={styles.shrink}>
+      {label} ·{' '}
+      <Text weight="strong" tone="brand">
+        Edit&nbsp;cart
+      </Text>
+    </Text>
   );
 }
 
 const styles = StyleSheet.create({
   tray: { paddingTop: gap.tiny },
+  hidden: { display: 'none' },
   summary: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -21,13 +21,19 @@ export function CartTotal() {
 }
 
 export default memo(function Checkout({ onSold }) {
-  const { cart } = useTill();
-  const [paymentMethod, canComplete] = useTillValue(() => [
-    cart.current().paymentMethod,
-    cart.canComplete(),
-  ]);
+  const { cart, deferNotifications } = useTill();
+  const [failure, setFailure] = useState(null);
+  const [paymentMethod, hasProblem, saveError] = useTillValue(() => {
+    const { id, lines, paymentMethod } = cart.current();
+    return [paymentMethod, lines.some(cart.problemWith), failure?.cartId === id && failure.error];
+  });
+
   // No busy state: the save is local, and cart.complete ignores a concurrent call.
-  const [saveError, setSaveError] = useState(null);
+  function completeSale() {
+    const { id: cartId, lines } = cart.current();
+    if (lines.length === 0) return;
+    deferNotifications(cart.complete).then(onSold, (error) => setFailure({ cartId, error }));
+  }
 
   return (
     <>
@@ -38,11 +44,7 @@ export default memo(function Checkout({ onSold }) {
         onChange={cart.setPayment}
       />
       <Notice text={saveError && `The sale was not recorded. ${saveError.message}`} />
-      <ActionButton
-        label="Complete sale"
-        disabled={!canComplete}
-        onPress={() => cart.complete(onSold).catch(setSaveError)}
-      />
+      <ActionButton label="Complete sale" disabled={hasProblem} onPress={completeSale} />
     </>
   );
 });

@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { formatMinorUnits } from '@corktally/rules/money';
@@ -38,21 +38,40 @@ function noticeOf(sale, isOffline) {
   return { tone: 'pending', icon: 'clock-outline', text: `Pending. Saved on this phone.${next}` };
 }
 
-export default function Receipt({ saleId, onClose }) {
+export default memo(function Receipt({ saleId, isOpen, onClose }) {
   const { sale } = useTillValue(({ queue }) => ({ sale: queue.get(saleId) }));
-  const isShort = useIsShort();
-  // The heading and total paint first. The lines and buttons follow in the next render.
-  const showsDetails = useDeferredValue(true, false);
-  useBackButton(onClose);
 
   // A receipt left open for days outlasts its sale's place in the queue.
   useEffect(() => {
-    if (!sale) onClose();
-  }, [sale, onClose]);
+    if (isOpen && !sale) onClose();
+  }, [isOpen, sale, onClose]);
   if (!sale) return null;
 
+  return (
+    <>
+      <ReceiptContent sale={sale} onClose={onClose} />
+      {isOpen && <InputGuards key={saleId} onClose={onClose} />}
+    </>
+  );
+});
+
+/** Takes Android's Back button, and absorbs a second tap on Complete sale. */
+function InputGuards({ onClose }) {
+  useBackButton(onClose);
+  // Full screen, since the cart sheet's Complete sale button is on top of the tab bar.
+  return (
+    <Portal>
+      <DoubleTapGuard />
+    </Portal>
+  );
+}
+
+const ReceiptContent = memo(function ReceiptContent({ sale, onClose }) {
+  const isShort = useIsShort();
+  const isOffline = useIsOffline();
   const { icon, tone, title } = LOOKS[statusOf(sale)];
   const total = formatMinorUnits(saleTotal(sale.lines), sale);
+
   return (
     <View style={styles.receipt}>
       <Page>
@@ -68,50 +87,37 @@ export default function Receipt({ saleId, onClose }) {
             {dotted(PAYMENT_NAMES[sale.paymentMethod], timeText(sale.at))}
           </Text>
         </View>
-        {showsDetails && <ReceiptDetails sale={sale} />}
+        <Notice {...noticeOf(sale, isOffline)} />
+        <Card>
+          {sale.lines.map((line, index) => (
+            <ListRow
+              key={index}
+              title={`${line.qty} × ${line.title}`}
+              detail={sizeLabel(line.sizeMl)}
+              value={formatMinorUnits(lineTotal(line), sale)}
+            />
+          ))}
+        </Card>
       </Page>
-      {showsDetails && <ReceiptButtons sale={sale} onClose={onClose} />}
-      {/* Full screen, since the cart sheet's Complete sale button is on top of the tab bar. */}
-      <Portal>
-        <DoubleTapGuard />
-      </Portal>
+      <View style={styles.buttons}>
+        <VoidButton sale={sale} />
+        <ActionButton label="New sale" onPress={onClose} />
+      </View>
     </View>
   );
-}
+});
 
-function ReceiptDetails({ sale }) {
-  const isOffline = useIsOffline();
-  return (
-    <>
-      <Notice {...noticeOf(sale, isOffline)} />
-      <Card>
-        {sale.lines.map((line) => (
-          <ListRow
-            key={line.productId}
-            title={`${line.qty} × ${line.title}`}
-            detail={sizeLabel(line.sizeMl)}
-            value={formatMinorUnits(lineTotal(line), sale)}
-          />
-        ))}
-      </Card>
-    </>
-  );
-}
-
-function ReceiptButtons({ sale, onClose }) {
+function VoidButton({ sale }) {
   const voiding = useVoid(sale);
   return (
-    <View style={styles.buttons}>
-      {voiding.timeLeft && (
-        <ActionButton
-          kind="caution"
-          label={`Void sale · ${voiding.timeLeft} left`}
-          spokenLabel="Void sale"
-          onPress={voiding.run}
-        />
-      )}
-      <ActionButton label="New sale" onPress={onClose} />
-    </View>
+    voiding.timeLeft && (
+      <ActionButton
+        kind="caution"
+        label={`Void sale · ${voiding.timeLeft} left`}
+        spokenLabel="Void sale"
+        onPress={voiding.run}
+      />
+    )
   );
 }
 

@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { measure, palette } from '../../constants/theme.js';
 import { useIsWide } from '../../hooks/useRoom.js';
@@ -10,33 +10,41 @@ import Shelf from './Shelf.js';
 export default function SellTabScreen() {
   const isWide = useIsWide();
   const shelf = useRef(null);
-  const [receiptId, setReceiptId] = useState(null);
+  const [saleId, setSaleId] = useState(null);
+  const [isReceiptOpen, setIsReceiptOpen] = useState(false);
 
-  const closeReceipt = useCallback(() => setReceiptId(null), []);
+  const closeReceipt = useCallback(() => setIsReceiptOpen(false), []);
   const startNewSale = useCallback(() => {
-    setReceiptId(null);
+    setIsReceiptOpen(false);
     shelf.current.startOver();
   }, []);
 
   const showReceipt = useCallback((sale) => {
     Keyboard.dismiss();
-    setReceiptId(sale.id);
+    setSaleId(sale.id);
+    setIsReceiptOpen(true);
   }, []);
 
-  const receipt = receiptId && (
-    <Receipt key={receiptId} saleId={receiptId} onClose={startNewSale} />
-  );
-  const isCovered = Boolean(receipt) && !isWide;
+  const isCovered = isReceiptOpen && !isWide;
+  // inert restyles every covered element, so it waits until the receipt is painted.
+  const isInert = useDeferredValue(isCovered) && isCovered;
 
   return (
     <View style={styles.screen}>
       {/* The receipt is an overlay, so that the list keeps its native views and its layout. */}
-      <View style={styles.fill} collapsable={false} aria-hidden={isCovered} inert={isCovered}>
+      <View style={styles.fill} collapsable={false} aria-hidden={isCovered} inert={isInert}>
         <Shelf ref={shelf} onAdd={closeReceipt} />
-        {!isWide && !receipt && <CartBar onSold={showReceipt} />}
+        {!isWide && <CartBar onSold={showReceipt} />}
       </View>
-      {isWide && <View style={styles.pane}>{receipt ?? <CartPane onSold={showReceipt} />}</View>}
-      {isCovered && <View style={[StyleSheet.absoluteFill, styles.overlay]}>{receipt}</View>}
+      {isWide && !isReceiptOpen && (
+        <View style={styles.pane}>
+          <CartPane onSold={showReceipt} />
+        </View>
+      )}
+      {/* Hidden between sales, since updating a receipt is faster than mounting one. */}
+      <View style={[isWide ? styles.pane : styles.overlay, !isReceiptOpen && styles.hidden]}>
+        {saleId && <Receipt saleId={saleId} isOpen={isReceiptOpen} onClose={startNewSale} />}
+      </View>
     </View>
   );
 }
@@ -44,6 +52,13 @@ export default function SellTabScreen() {
 const styles = StyleSheet.create({
   screen: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
-  overlay: { flexDirection: 'row', justifyContent: 'center', backgroundColor: palette.page },
+  hidden: { display: 'none' },
+  overlay: {
+    position: 'absolute',
+    inset: 0,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    backgroundColor: palette.page,
+  },
   pane: { width: measure.cartPane, borderLeftWidth: 1, borderLeftColor: palette.line },
 });

@@ -42,7 +42,7 @@ export function createCart({ drafts, queue, account, catalogue, stock, clock, ne
 
   const canComplete = () => current().lines.length > 0 && !current().lines.some(problemWith);
 
-  async function saveSale(onSaved) {
+  async function saveSale() {
     const cartKey = key();
     const { id: cartId, lines, paymentMethod } = current();
     if (!canComplete())
@@ -66,11 +66,10 @@ export function createCart({ drafts, queue, account, catalogue, stock, clock, ne
         return { productId, qty, unitPrice, title, sizeMl };
       }),
     };
-    return queue.add(details, (sale) => {
-      drafts.set(cartKey, undefined);
-      onSaved?.(sale);
-      sync.request();
-    });
+    const sale = await queue.add(details);
+    drafts.set(cartKey, undefined);
+    sync.request();
+    return sale;
   }
 
   return {
@@ -113,11 +112,8 @@ export function createCart({ drafts, queue, account, catalogue, stock, clock, ne
       });
     },
 
-    /**
-     * Saves the sale and empties the cart. A concurrent call resolves to the same sale.
-     * `onSaved(sale)` runs in the tick that updates the queue and the cart, so React renders once.
-     */
-    complete: (onSaved) => (completing ??= saveSale(onSaved).finally(() => (completing = null))),
+    /** Saves the sale and empties the cart. A concurrent call resolves to the same sale. */
+    complete: () => (completing ??= saveSale().finally(() => (completing = null))),
 
     /** The app may have stopped between saving a sale and emptying its cart. */
     dropSoldCarts() {

@@ -56,14 +56,12 @@ export function createSaleQueue(local, changed) {
     announce();
   }
 
-  /** `onAdded(sale)` runs in the same tick as the change notification. */
-  async function add(details, onAdded) {
+  async function add(details) {
     lastSeq += 1;
     const sale = { ...details, ...UNSENT, seq: lastSeq, void: null };
     await local.save(saleKey(sale.id), packSale(sale));
     hold(sale);
     announce();
-    onAdded(sale);
     return sale;
   }
 
