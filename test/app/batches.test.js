@@ -1,6 +1,7 @@
 /** Deliveries and counts, from the phone's draft to the real server. */
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { batchFilter } from '../../app/src/screens/stock/batchFilters.js';
 import { assertHas } from '../support/assertHas.js';
 import { HOUR, MINUTE } from '../support/clock.js';
 import { losesReplies, newPhone, noSignal } from '../support/phone.js';
@@ -187,4 +188,28 @@ test('an edit made while Confirm is in flight stays in the draft', async () => {
   assertHas(await draft.confirm(), { outcome: 'edited', remaining: 1 });
   assert.equal(await shop.onHand(product), 24);
   assert.equal(draft.rows()[0].qty, 6);
+});
+
+test('the tally follows each edit of a count', async () => {
+  const { shop, product, phone } = await managedShop(5);
+  const otherProduct = await shop.stock(3, { brand: 'Absolut' });
+  await phone.sync();
+  const draft = phone.type('count', product, 5);
+  assertHas(draft.getTally(), { rowCount: 1, validCount: 1, invalidCount: 0, differentCount: 0 });
+
+  draft.type(product.id, '4');
+  draft.type(otherProduct.id, 'x');
+
+  assertHas(draft.getTally(), { rowCount: 2, validCount: 1, invalidCount: 1, differentCount: 1 });
+});
+
+test('the Different filter allows for a delivery that the count included', async () => {
+  const { product, phone } = await managedShop(10);
+  const draft = phone.type('count', product, 34);
+  const isDifferent = batchFilter('different', draft, phone.till.stock);
+  assert.equal(isDifferent(product.id), true);
+
+  draft.setIncludedDeliveryQty(product.id, 24);
+
+  assert.equal(isDifferent(product.id), false);
 });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import fc from 'fast-check';
 import { productLabel } from '@corktally/rules/products';
 import {
   brandsLike,
@@ -60,6 +61,24 @@ for (const [name, cases] of Object.entries({
     }
   });
 }
+
+test('a result does not depend on earlier searches', () => {
+  const fragments = ['jam', 'eson', 'hen', 'gin', 'bier', '750', '5011', '0070', '0', '2914', ' '];
+  const queryArbitrary = fc
+    .array(fc.constantFrom(...fragments), { maxLength: 3 })
+    .map((parts) => parts.join(''));
+
+  fc.assert(
+    fc.property(queryArbitrary, (query) => {
+      for (let length = 1; length <= query.length; length += 1) {
+        const typed = query.slice(0, length);
+        // A copy of the array has no cached results.
+        assert.deepEqual(search(PRODUCTS, typed), search([...PRODUCTS], typed), typed);
+      }
+    }),
+    { seed: 1, numRuns: 500 },
+  );
+});
 
 test('a scan needs the whole barcode, and leaves the saved text as typed', () => {
   assert.equal(withBarcode(PRODUCTS, '0036000291452')[0].barcode, '36000291452');

@@ -1,11 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useEffect, useMemo, useRef } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+} from 'react';
 import { useMay, useTill } from '../context/TillContext.js';
 import CardList from './CardList.js';
 import { EmptyState } from './States.js';
 
 // More than fit above a phone's keyboard or the cart.
 const URGENT_ROW_COUNT = 7;
+
+const LatestProductsContext = createContext(null);
 
 /**
  * The rows of a `useProductSearch`. `nothing` is what to say when the filter alone leaves none.
@@ -35,13 +45,13 @@ export default function ProductList({
   }, []);
   const refresh = useCallback(() => sync.run().then(relist), [sync, relist]);
 
+  // The top rows read a new result at once, from context. The list follows in a low-priority
+  // render, unless the number of top rows has changed.
+  const deferredProducts = useDeferredValue(products);
+  const canDefer = Math.min(products.length, deferredProducts.length) >= URGENT_ROW_COUNT;
   const renderProduct = useCallback(
     ({ id }, index) =>
-      index < URGENT_ROW_COUNT ? (
-        renderRow(id)
-      ) : (
-        <DeferredRow productId={id} renderRow={renderRow} />
-      ),
+      index < URGENT_ROW_COUNT ? <UrgentRow index={index} renderRow={renderRow} /> : renderRow(id),
     [renderRow],
   );
 
@@ -60,21 +70,22 @@ export default function ProductList({
   );
 
   return (
-    <CardList
-      {...props}
-      ref={list}
-      items={products}
-      renderRow={renderProduct}
-      empty={empty}
-      onScroll={handleScroll}
-      onRefresh={refresh}
-    />
+    <LatestProductsContext value={products}>
+      <CardList
+        {...props}
+        ref={list}
+        items={canDefer ? deferredProducts : products}
+        renderRow={renderProduct}
+        empty={empty}
+        onScroll={handleScroll}
+        onRefresh={refresh}
+      />
+    </LatestProductsContext>
   );
 }
 
-/** Changes product in a low-priority render, so that the rows above it paint first. */
-function DeferredRow({ productId, renderRow }) {
-  return renderRow(useDeferredValue(productId));
+function UrgentRow({ index, renderRow }) {
+  return renderRow(use(LatestProductsContext)[index].id);
 }
 
 function NoMatchState({ offersAddProduct }) {
