@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { formatDuration } from 'date-fns/formatDuration';
 import { isSameYear } from 'date-fns/isSameYear';
 
 export const timeText = (time) => format(time, 'h:mm a');
@@ -23,3 +24,12 @@ export function byDay(records, now) {
 }
 
 export const isoDate = (date) => format(date, 'yyyy-MM-dd');
+
+/** Returns text such as '5 hours 30 minutes ahead' or '1 hour behind'. */
+export function formatClockDifference(differenceMinutes) {
+  const duration = {
+    hours: Math.floor(Math.abs(differenceMinutes) / 60),
+    minutes: Math.abs(differenceMinutes) % 60,
+  };
+  return `${formatDuration(duration)} ${differenceMinutes > 0 ? 'ahead' : 'behind'}`;
+}

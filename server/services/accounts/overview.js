@@ -4,6 +4,8 @@ import { MEMBERSHIP_COLUMNS } from '../staff.js';
 import { convertToTimeZone } from '../time.js';
 import { findUser } from './users.js';
 
+const NANOSECONDS_PER_MINUTE = 60e9;
+
 /** The user, their memberships and their shops; only the time if the cursor is still `since`. */
 export async function describeAccount({ db, now }, userId, since) {
   const user = await findUser(db, userId);
@@ -20,10 +22,14 @@ export async function describeAccount({ db, now }, userId, since) {
   const account = {
     user,
     memberships,
-    shops: shops.map((shop) => ({
-      ...shop,
-      today: String(convertToTimeZone(now(), shop.timezone).toPlainDate()),
-    })),
+    shops: shops.map((shop) => {
+      const shopTime = convertToTimeZone(now(), shop.timezone);
+      return {
+        ...shop,
+        today: String(shopTime.toPlainDate()),
+        utcOffsetMinutes: shopTime.offsetNanoseconds / NANOSECONDS_PER_MINUTE,
+      };
+    }),
     needsCode: all.some((membership) => membership.status === 'invited'),
   };
   const cursor = digest(JSON.stringify(account)).toString('base64url').slice(0, 16);

@@ -8,6 +8,7 @@ import Notice from '../../components/Notice.js';
 import Page from '../../components/Page.js';
 import { EmptyState } from '../../components/States.js';
 import Text from '../../components/Text.js';
+import TimeZoneNotice from '../../components/TimeZoneNotice.js';
 import { gap, palette } from '../../constants/theme.js';
 import { useMay, useShop, useTill, useTillValue } from '../../context/TillContext.js';
 import { useAction } from '../../hooks/useAction.js';
@@ -73,6 +74,7 @@ export default function OwnSalesScreen() {
         }
       />
       <WaitingSalesNotice />
+      <TimeZoneNotice />
     </>
   );
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizeLabel } from '@corktally/rules/products';
 import ActionButton from '../../components/ActionButton.js';
@@ -10,6 +11,7 @@ import Notice from '../../components/Notice.js';
 import Page from '../../components/Page.js';
 import { EmptyState, QueryState } from '../../components/States.js';
 import Text from '../../components/Text.js';
+import TimeZoneNotice from '../../components/TimeZoneNotice.js';
 import { useMay, useShop, useTill, useTillValue } from '../../context/TillContext.js';
 import { useHeader } from '../../hooks/useHeader.js';
 import { useServerPages } from '../../hooks/useServer.js';
@@ -49,7 +51,7 @@ export default function HistoryScreen({ navigation, route }) {
     ...stock.pendingHistory(productId, pages[0]),
     ...pages.flatMap((page) => page.movements),
   ];
-  const header = (
+  const summary = (
     <Card padded>
       <Line style={styles.summary}>
         <View>
@@ -103,7 +105,12 @@ export default function HistoryScreen({ navigation, route }) {
       <CardList
         items={byDay(movements, clock.now()).flatMap(([day, rows]) => section(day, rows))}
         renderRow={(movement) => <MovementRow movement={movement} />}
-        header={header}
+        header={
+          <>
+            {summary}
+            <TimeZoneNotice />
+          </>
+        }
         footer={isIncomplete ? <QueryState query={history} /> : null}
         empty={
           history.data && (
@@ -123,7 +130,7 @@ export default function HistoryScreen({ navigation, route }) {
   );
 }
 
-function MovementRow({ movement }) {
+const MovementRow = memo(function MovementRow({ movement }) {
   const { type, qtyDelta, at, userName, note, balance, pending } = movement;
   return (
     <ListRow
@@ -137,7 +144,7 @@ function MovementRow({ movement }) {
       note={`${countText(balance)} left`}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   summary: { justifyContent: 'space-between', flexWrap: 'wrap' },
