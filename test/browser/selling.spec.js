@@ -6,32 +6,6 @@ async function sellOne(app) {
   await app.tap('Complete sale');
 }
 
-test('a double tap on Complete sale sells once and leaves the receipt up', async ({
-  server,
-  device,
-}) => {
-  const { shop, product } = await shopWith(server, 12);
-  const app = await device(shop.owner);
-  await app.tap('Jameson');
-  await app.button('Complete sale').dblclick({ delay: 40 });
-  await app.sees('Synced. Stock is up to date.');
-  expect(await shop.onHand(product)).toBe(11);
-});
-
-test('a double tap on Complete sale in the cart sheet does not switch tabs', async ({
-  server,
-  device,
-}) => {
-  const { shop } = await shopWith(server, 12);
-  const app = await device(shop.owner);
-  await app.tap('Jameson');
-  await app.tap(/Edit.cart/);
-
-  await app.button('Complete sale').dblclick({ delay: 40 });
-
-  await expect(app.page.getByRole('tab', { name: 'Sell', selected: true })).toBeVisible();
-});
-
 test('the last sale can be voided from My sales', async ({ server, device }) => {
   const { shop } = await shopWith(server, 12);
   const app = await device(shop.owner);

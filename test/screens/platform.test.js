@@ -122,6 +122,19 @@ if (Platform.OS === 'android') {
     await expectText('11 in stock');
   });
 
+  test('a closed receipt releases the Back button', async () => {
+    const removeListener = jest.fn();
+    await renderApp();
+    await pressText('Jameson Irish Whiskey');
+    jest.spyOn(BackHandler, 'addEventListener').mockReturnValueOnce({ remove: removeListener });
+    await pressText('Complete sale');
+    await expectText('Sale recorded');
+
+    await pressText('New sale');
+
+    expect(removeListener).toHaveBeenCalledTimes(1);
+  });
+
   test('a number field selects its text on focus without selectTextOnFocus', async () => {
     TextInput.prototype.setSelection = jest.fn();
     await renderApp();

@@ -8,7 +8,7 @@ import { corner, gap, measure, palette, raised } from '../constants/theme.js';
  * A screen's frame: a readable width, and a `footer` for its main button that stays in view.
  * The content scrolls, unless it is a `list` that does so itself.
  */
-export default function Page({ list, footer, children }) {
+export default function Page({ list, footer, scrollRef, children }) {
   const insets = useSafeAreaInsets();
   // Inside a tab, the tab bar already keeps clear of the home bar.
   const homeBar = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
@@ -19,6 +19,7 @@ export default function Page({ list, footer, children }) {
         <View style={styles.fill}>{children}</View>
       ) : (
         <ScrollView
+          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
           tabIndex={0}

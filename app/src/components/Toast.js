@@ -3,11 +3,14 @@ import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, measure } from '../constants/theme.js';
 
-/** At the top and deaf to taps, so that it never stands between a thumb and the main button. */
+// The height of the tab bar and a main button above it.
+const BOTTOM_CLEARANCE = 140;
+
+/** Covers neither the header nor the main button, and lets taps through. */
 export default function Toast({ message, onDone }) {
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   return (
-    <View style={[styles.place, { top }]}>
+    <View style={[styles.place, { bottom: bottom + BOTTOM_CLEARANCE }]}>
       <Snackbar
         visible
         duration={2500}

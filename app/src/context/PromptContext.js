@@ -2,6 +2,7 @@ import { createContext, use, useMemo, useReducer } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import ConfirmDialog from '../components/ConfirmDialog.js';
+import DoubleTapGuard from '../components/DoubleTapGuard.js';
 import Toast from '../components/Toast.js';
 
 const PromptContext = createContext(null);
@@ -9,7 +10,7 @@ const PromptContext = createContext(null);
 const merge = (state, fields) => ({ ...state, ...fields });
 
 export function PromptProvider({ children }) {
-  const [{ question, news }, show] = useReducer(merge, {});
+  const [{ question, news, guardKey }, show] = useReducer(merge, {});
 
   const prompts = useMemo(
     () => ({
@@ -20,6 +21,8 @@ export function PromptProvider({ children }) {
       },
       /** Says briefly that something worked. */
       tell: (message) => show({ news: { message, key: Date.now() } }),
+      /** For a button that leaves its screen, so that a second tap lands on nothing. */
+      blockDoubleTap: () => show({ guardKey: Date.now() }),
     }),
     [],
   );
@@ -44,7 +47,8 @@ export function PromptProvider({ children }) {
         </View>
         {question && <ConfirmDialog {...question.props} onAnswer={answer} />}
       </Portal.Host>
-      {news && <Toast key={news.key} message={news.message} onDone={dismissNews} />}
+      {news && <Toast key={`toast-${news.key}`} message={news.message} onDone={dismissNews} />}
+      {guardKey && <DoubleTapGuard key={guardKey} />}
     </PromptContext>
   );
 }

@@ -2,11 +2,11 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Gives Android's Back button to a view that is not a screen of its own. */
+/** Gives Android's Back button to a view that is not a screen, while `onBack` is set. */
 export function useBackButton(onBack) {
   useFocusEffect(
     useCallback(() => {
-      if (Platform.OS !== 'android') return undefined;
+      if (Platform.OS !== 'android' || !onBack) return undefined;
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
         onBack();
         return true;

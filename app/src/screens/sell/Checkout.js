@@ -6,6 +6,7 @@ import Notice from '../../components/Notice.js';
 import Segments from '../../components/Segments.js';
 import Text from '../../components/Text.js';
 import { PAYMENT_CHOICES } from '../../constants/choices.js';
+import { usePrompts } from '../../context/PromptContext.js';
 import { useShop, useTill, useTillValue } from '../../context/TillContext.js';
 
 export function CartTotal() {
@@ -22,6 +23,7 @@ export function CartTotal() {
 
 export default memo(function Checkout({ onSold }) {
   const { cart, deferNotifications } = useTill();
+  const { blockDoubleTap } = usePrompts();
   const [failure, setFailure] = useState(null);
   const [paymentMethod, hasProblem, saveError] = useTillValue(() => {
     const { id, lines, paymentMethod } = cart.current();
@@ -32,6 +34,7 @@ export default memo(function Checkout({ onSold }) {
   function completeSale() {
     const { id: cartId, lines } = cart.current();
     if (lines.length === 0) return;
+    blockDoubleTap();
     deferNotifications(cart.complete).then(onSold, (error) => setFailure({ cartId, error }));
   }
 

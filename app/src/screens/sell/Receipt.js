@@ -1,12 +1,12 @@
-import { memo, useEffect } from 'react';
+import { memo, useEffect, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
+
 import { formatMinorUnits } from '@corktally/rules/money';
 import { sizeLabel } from '@corktally/rules/products';
 import { lineTotal, PAYMENT_NAMES, saleTotal } from '@corktally/rules/sales';
 import ActionButton from '../../components/ActionButton.js';
 import Card from '../../components/Card.js';
-import DoubleTapGuard from '../../components/DoubleTapGuard.js';
+
 import IconTile from '../../components/IconTile.js';
 import ListRow from '../../components/ListRow.js';
 import Notice from '../../components/Notice.js';
@@ -45,36 +45,25 @@ export default memo(function Receipt({ saleId, isOpen, onClose }) {
   useEffect(() => {
     if (isOpen && !sale) onClose();
   }, [isOpen, sale, onClose]);
-  if (!sale) return null;
+  useBackButton(isOpen ? onClose : undefined);
 
-  return (
-    <>
-      <ReceiptContent sale={sale} onClose={onClose} />
-      {isOpen && <InputGuards key={saleId} onClose={onClose} />}
-    </>
-  );
+  return sale && <ReceiptContent sale={sale} onClose={onClose} />;
 });
-
-/** Takes Android's Back button, and absorbs a second tap on Complete sale. */
-function InputGuards({ onClose }) {
-  useBackButton(onClose);
-  // Full screen, since the cart sheet's Complete sale button is on top of the tab bar.
-  return (
-    <Portal>
-      <DoubleTapGuard />
-    </Portal>
-  );
-}
 
 const ReceiptContent = memo(function ReceiptContent({ sale, onClose }) {
   const isShort = useIsShort();
   const isOffline = useIsOffline();
+  const scrollRef = useRef(null);
+  useLayoutEffect(() => {
+    scrollRef.current.scrollTo({ y: 0, animated: false });
+  }, [sale.id]);
+
   const { icon, tone, title } = LOOKS[statusOf(sale)];
   const total = formatMinorUnits(saleTotal(sale.lines), sale);
 
   return (
     <View style={styles.receipt}>
-      <Page>
+      <Page scrollRef={scrollRef}>
         <View style={styles.summary}>
           {!isShort && <IconTile icon={icon} tone={tone} size={64} round />}
           <Text size="title" weight="strong" role="heading" aria-live="polite" style={styles.title}>

@@ -18,9 +18,11 @@ function getReviewButtonProps(draft) {
 
 export function ReviewButton({ draft, onMistakes }) {
   const navigation = useNavigation();
+  const { blockDoubleTap } = usePrompts();
   const buttonProps = useTillValue(() => getReviewButtonProps(draft));
 
   function review() {
+    blockDoubleTap();
     Keyboard.dismiss();
     navigation.navigate('Review', { mode: draft.mode });
   }

@@ -1,7 +1,7 @@
 import { formatMinorUnits } from '@corktally/rules/money';
 import { sumOf, unitCount } from '@corktally/rules/sales';
 import CardList, { section } from '../../components/CardList.js';
-import DoubleTapGuard from '../../components/DoubleTapGuard.js';
+
 import Figures from '../../components/Figures.js';
 import MainAction from '../../components/MainAction.js';
 import Notice from '../../components/Notice.js';
@@ -11,11 +11,10 @@ import { useIsOffline, useShop, useTillValue } from '../../context/TillContext.j
 import { useHeader } from '../../hooks/useHeader.js';
 import { useServer } from '../../hooks/useServer.js';
 import { shelfOrder } from '../../services/catalogue/search.js';
+import { isDifferent } from '../../services/stock/batchTally.js';
 import { countText, stockFailure } from '../../utils/words.js';
 import { CountedRow, DeliveredRow } from './ReviewRows.js';
 import { BATCH_NAMES, useBatchDraft, useConfirmBatch } from './useBatch.js';
-
-const differs = (row) => row.qty !== row.expected;
 
 const costOf = (row) => row.qty * (row.product.costPrice ?? 0);
 
@@ -38,12 +37,12 @@ const MODES = {
     noteLabel: 'Note (optional)',
     figures: (rows) => [
       ['Counted', countText(rows.length)],
-      ['Match', countText(rows.length - rows.filter(differs).length)],
-      ['Different', countText(rows.filter(differs).length)],
+      ['Match', countText(rows.length - rows.filter(isDifferent).length)],
+      ['Different', countText(rows.filter(isDifferent).length)],
     ],
     sections: (rows) => ({
-      Changes: rows.filter(differs),
-      'No change': rows.filter((row) => !differs(row)),
+      Changes: rows.filter(isDifferent),
+      'No change': rows.filter((row) => !isDifferent(row)),
     }),
   },
 };
@@ -94,7 +93,6 @@ export default function ReviewScreen({ navigation, route }) {
         text={rows.length > 0 && !confirm.error && preview.error && stockFailure(preview.error)}
       />
       <MainAction label={`Confirm ${name}`} action={confirm} explain={stockFailure} />
-      <DoubleTapGuard />
     </>
   );
 
