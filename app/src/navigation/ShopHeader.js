@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { ROLE_DISPLAY_NAMES } from '@corktally/rules/permissions';
@@ -15,7 +15,7 @@ import HeaderBar from './HeaderBar.js';
 import SyncStatus from './SyncStatus.js';
 
 /** The header of every tab: the shop switcher and the sync status. */
-export default function ShopHeader({ navigation }) {
+export default memo(function ShopHeader({ navigation }) {
   const shop = useShop();
   const who = useTillValue(({ account }) =>
     dotted(
@@ -73,7 +73,7 @@ export default function ShopHeader({ navigation }) {
       )}
     </HeaderBar>
   );
-}
+});
 
 const styles = StyleSheet.create({
   switcher: {

@@ -17,7 +17,7 @@ import ShopHeader from './ShopHeader.js';
 const Tabs = createBottomTabNavigator();
 const StockPages = createNativeStackNavigator();
 
-const shopHeader = (props) => <ShopHeader {...props} />;
+const shopHeader = ({ navigation }) => <ShopHeader navigation={navigation} />;
 export const backHeader = (props) => <BackHeader {...props} />;
 export const withProducts = ({ children }) => <NeedsProducts>{children}</NeedsProducts>;
 
