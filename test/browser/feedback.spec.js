@@ -10,12 +10,16 @@ async function openDeliveryReview(server, device) {
   return app;
 }
 
+async function pauseTimers({ page }) {
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 10_000);
+}
+
 test('a double tap on Confirm does not switch tabs', async ({ server, device }) => {
   const app = await openDeliveryReview(server, device);
   await app.button('Confirm delivery').hover({ position: { x: 40, y: 30 } });
-  // Pausing the page's timers keeps the second tap inside the double-tap window on any machine.
-  await app.page.clock.install();
-  await app.page.clock.pauseAt(Date.now() + 10_000);
+  // Keeps the second tap inside the double-tap window on any machine.
+  await pauseTimers(app);
 
   await app.page.mouse.down();
   await app.page.mouse.up();
@@ -36,6 +40,22 @@ test('a toast lies between the header and the tab bar', async ({ server, device 
   const tab = await app.page.getByRole('tab', { name: 'Stock' }).boundingBox();
   expect(toast.y).toBeGreaterThan(header.y + header.height);
   expect(toast.y + toast.height).toBeLessThan(tab.y);
+});
+
+test('a tap on a toast does not add the product under it', async ({ server, device }) => {
+  const shop = await newShop(server);
+  for (let number = 0; number < 10; number += 1)
+    await shop.stock(number, { brand: `Brand ${number}` });
+  const app = await device(shop.owner, { hasTouch: true });
+  await pauseTimers(app);
+  await app.tap('Brand 0');
+  const toast = app.text('Have some on the shelf?');
+  const { x, y } = await toast.boundingBox();
+
+  await app.page.touchscreen.tap(x + 10, y + 10);
+
+  await expect(toast).toBeHidden();
+  await expect(app.button('in cart')).toHaveCount(0);
 });
 
 for (const [timezoneId, expectedText] of [

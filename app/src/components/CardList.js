@@ -13,7 +13,10 @@ const isRow = (item) => item !== undefined && !item.heading;
 /** The items for one card under a heading; none if it has no rows. */
 export const section = (heading, rows) => (rows.length > 0 ? [{ heading }, ...rows] : []);
 
-/** A list of any length, drawn as one card or as a card for each `section`. */
+/**
+ * A list of any length, drawn as one card or as a card for each `section`. A new `pagingKey`
+ * returns it to its first page.
+ */
 export default memo(function CardList({
   items,
   renderRow,
@@ -21,17 +24,12 @@ export default memo(function CardList({
   footer,
   empty,
   onRefresh,
-  onScroll,
   onEndReached,
+  pagingKey,
   ...props
 }) {
   const [refreshing, setRefreshing] = useState(false);
-  const { pagedItems, hasMore, showNextPage, showFirstPage } = usePagedItems(items);
-
-  function handleScroll(event) {
-    if (event.nativeEvent.contentOffset.y <= 0) showFirstPage();
-    onScroll?.(event);
-  }
+  const { pagedItems, hasMore, showNextPage } = usePagedItems(items, pagingKey);
 
   function handleEndReached() {
     showNextPage();
@@ -64,7 +62,6 @@ export default memo(function CardList({
       initialNumToRender={FIRST_SCREEN_ROW_COUNT}
       maxToRenderPerBatch={5}
       windowSize={3}
-      onScroll={handleScroll}
       onEndReached={handleEndReached}
       onEndReachedThreshold={1}
       // Android would drop the keyboard whenever the field in use scrolled out of view.

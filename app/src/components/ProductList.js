@@ -19,7 +19,7 @@ const LatestProductsContext = createContext(null);
 
 /**
  * The rows of a `useProductSearch`. `nothing` is what to say when the filter alone leaves none.
- * With a stable `renderRow(productId)`, the list renders only when its products change.
+ * Pass a stable `renderRow(productId)`, so that the list does not render with its screen.
  */
 export default function ProductList({
   listing,
@@ -48,6 +48,7 @@ export default function ProductList({
   // The top rows read a new result at once, from context. The list follows in a low-priority
   // render, unless the number of top rows has changed.
   const deferredProducts = useDeferredValue(products);
+  const deferredListKey = useDeferredValue(listKey);
   const canDefer = Math.min(products.length, deferredProducts.length) >= URGENT_ROW_COUNT;
   const renderProduct = useCallback(
     ({ id }, index) =>
@@ -75,6 +76,7 @@ export default function ProductList({
         {...props}
         ref={list}
         items={canDefer ? deferredProducts : products}
+        pagingKey={deferredListKey}
         renderRow={renderProduct}
         empty={empty}
         onScroll={handleScroll}

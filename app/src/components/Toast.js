@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, measure } from '../constants/theme.js';
@@ -6,11 +6,16 @@ import { corner, measure } from '../constants/theme.js';
 // The height of the tab bar and a main button above it.
 const BOTTOM_CLEARANCE = 140;
 
-/** Covers neither the header nor the main button, and lets taps through. */
+/** Covers neither the header nor the main button. A tap dismisses it, and reaches nothing below. */
 export default function Toast({ message, onDone }) {
   const { bottom } = useSafeAreaInsets();
   return (
-    <View style={[styles.place, { bottom: bottom + BOTTOM_CLEARANCE }]}>
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={onDone}
+      style={[styles.place, { bottom: bottom + BOTTOM_CLEARANCE }]}
+    >
       <Snackbar
         visible
         duration={2500}
@@ -20,7 +25,7 @@ export default function Toast({ message, onDone }) {
       >
         {message}
       </Snackbar>
-    </View>
+    </Pressable>
   );
 }
 
@@ -30,7 +35,6 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: measure.readable,
     alignSelf: 'center',
-    pointerEvents: 'none',
   },
   wrapper: { position: 'relative', paddingBottom: 0 },
   bar: { borderRadius: corner.field },
