@@ -1,10 +1,21 @@
 import { memo, useState } from 'react';
-import { FlatList, Platform, RefreshControl, StyleSheet, View } from 'react-native';
+import {
+  FlatList,
+  InteractionManager,
+  Platform,
+  RefreshControl,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { corner, gap, palette } from '../constants/theme.js';
 import { usePagedItems } from '../hooks/usePagedItems.js';
 import { Heading } from './Card.js';
 
 const FIRST_SCREEN_ROW_COUNT = 9;
+
+// react-native-web mounts rows in idle callbacks, which Chromium can withhold during wheel input.
+// With a deadline, it uses timers.
+if (Platform.OS === 'web') InteractionManager.setDeadline(50);
 
 // By position, so that a new search refills the rows on screen and does not rebuild them.
 const byPosition = (_item, index) => String(index);
