@@ -23,6 +23,11 @@ export function driveApp(page) {
       for (const [name, value] of Object.entries(values)) await app.field(name).first().fill(value);
     },
 
+    async sell(productName) {
+      await app.tap(productName);
+      await app.tap('Complete sale');
+    },
+
     async signIn(email, password) {
       await app.fill({ 'E-mail': email, Password: password });
       await app.tap('Sign in');

@@ -1,11 +1,6 @@
 import { shopWith } from '../support/shop.js';
 import { expect, test } from './fixtures.js';
 
-async function sell(app, productName) {
-  await app.tap(productName);
-  await app.tap('Complete sale');
-}
-
 test('a double tap on Complete sale sells once and leaves the receipt up', async ({
   server,
   device,
@@ -49,10 +44,10 @@ test('a receipt shows nothing of the previous sale', async ({ server, device }) 
   const { shop } = await shopWith(server, 12);
   await shop.stock(12, { brand: 'Absolut', name: 'Vodka', salePrice: 2500 });
   const app = await device(shop.owner);
-  await sell(app, 'Jameson');
+  await app.sell('Jameson');
   await app.tap('New sale');
 
-  await sell(app, 'Absolut');
+  await app.sell('Absolut');
 
   await app.sees('1 × Absolut Vodka');
   await expect(app.text('$10.00')).toBeHidden();
@@ -65,12 +60,12 @@ test('a receipt opens at its top after the previous one was scrolled', async ({
   const { shop } = await shopWith(server, 12);
   const app = await device(shop.owner, { viewport: { width: 320, height: 420 } });
   const heading = app.page.getByRole('heading', { name: 'Sale recorded' });
-  await sell(app, 'Jameson');
+  await app.sell('Jameson');
   await app.text('1 × Jameson').scrollIntoViewIfNeeded();
   await expect(heading).not.toBeInViewport();
   await app.tap('New sale');
 
-  await sell(app, 'Jameson');
+  await app.sell('Jameson');
 
   await expect(heading).toBeInViewport();
 });
@@ -84,7 +79,7 @@ test('a failed save’s error is gone from the next sale', async ({ server, devi
       throw new DOMException('Full', 'QuotaExceededError');
     };
   });
-  await sell(app, 'Jameson');
+  await app.sell('Jameson');
   await app.sees('The sale was not recorded');
   await originalSetItem.evaluate((setItem) => {
     Storage.prototype.setItem = setItem;

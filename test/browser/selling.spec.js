@@ -1,15 +1,10 @@
 import { PASSWORD, shopWith } from '../support/shop.js';
 import { expect, test } from './fixtures.js';
 
-async function sellOne(app) {
-  await app.tap('Jameson');
-  await app.tap('Complete sale');
-}
-
 test('the last sale can be voided from My sales', async ({ server, device }) => {
   const { shop } = await shopWith(server, 12);
   const app = await device(shop.owner);
-  await sellOne(app);
+  await app.sell('Jameson');
 
   await app.tap('Open My sales');
   await app.tap('Void sale');
@@ -25,7 +20,7 @@ test('the app restarts with no connection, and keeps its queue, cart and count',
 }) => {
   const app = await device((await shopWith(server, 12)).shop.owner);
   await app.blockApi();
-  await sellOne(app);
+  await app.sell('Jameson');
   await app.tap('New sale');
   await app.tap('Jameson');
   await app.tab('Stock');
@@ -50,7 +45,7 @@ test('Storage full: no receipt, and the cart stays', async ({ server, device }) 
       throw new DOMException('Full', 'QuotaExceededError');
     };
   });
-  await sellOne(app);
+  await app.sell('Jameson');
   await app.sees('The sale was not recorded');
   await expect(app.button('1 in cart')).toContainText('12 in stock');
 });
@@ -110,7 +105,7 @@ test('sign-out warns of pending sales, and the next user sees them waiting', asy
   const { shop } = await shopWith(server, 12);
   const app = await device(await shop.hire('salesman'));
   await app.flightMode(true);
-  await sellOne(app);
+  await app.sell('Jameson');
   await app.tab('More');
   await app.tap('Sign out');
   await app.sees('1 sale not sent yet');
@@ -126,7 +121,7 @@ test('a revoked seller is signed out, and shown the rejected sale', async ({ ser
   const seller = await shop.hire('salesman');
   const app = await device(seller);
   await app.flightMode(true);
-  await sellOne(app);
+  await app.sell('Jameson');
   await shop.owner.api.revoke(seller.membershipId);
   await app.flightMode(false);
   await expect(app.page.getByRole('alertdialog')).toContainText(
@@ -139,7 +134,7 @@ test('a revoked seller is signed out, and shown the rejected sale', async ({ ser
 test('a rejected sale turns the header red until it is seen', async ({ server, device }) => {
   const app = await device((await shopWith(server, 12)).shop.owner);
   await server.db.rows('UPDATE product_history SET sale_price = 1');
-  await sellOne(app);
+  await app.sell('Jameson');
   await app.tap('1 rejected');
   await app.sees('A price in this sale is not one the product has had');
   await app.tap('Back');

@@ -4,6 +4,10 @@ import { useTillValue } from '../context/TillContext.js';
 import { search } from '../services/catalogue/search.js';
 import { getSearchIndex } from '../services/catalogue/searchIndex.js';
 
+/** Returns a predicate for `category`, or undefined for 'all', which needs no pass over the list. */
+export const createCategoryFilter = (category) =>
+  category === 'all' ? undefined : (product) => product.category === category;
+
 const haveSameItems = (a, b) => a.length === b.length && a.every((item, i) => item === b[i]);
 
 /**

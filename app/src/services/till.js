@@ -1,5 +1,4 @@
 /** Puts the phone's services together. Screens reach all of them through the till. */
-
 import { createAccount } from './account.js';
 import { createCatalogue } from './catalogue/catalogue.js';
 import { createShopCache } from './catalogue/shopCache.js';

@@ -25,10 +25,11 @@ export default memo(function Checkout({ onSold }) {
   const { cart, deferNotifications } = useTill();
   const { blockDoubleTap } = usePrompts();
   const [failure, setFailure] = useState(null);
-  const [paymentMethod, hasProblem, saveError] = useTillValue(() => {
-    const { id, lines, paymentMethod } = cart.current();
-    return [paymentMethod, lines.some(cart.problemWith), failure?.cartId === id && failure.error];
-  });
+  const [paymentMethod, hasProblem, saveError] = useTillValue(() => [
+    cart.current().paymentMethod,
+    cart.hasProblem(),
+    failure?.cartId === cart.current().id && failure.error,
+  ]);
 
   // No busy state: the save is local, and cart.complete ignores a concurrent call.
   function completeSale() {

@@ -1,12 +1,10 @@
 import { memo, useEffect, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { formatMinorUnits } from '@corktally/rules/money';
 import { sizeLabel } from '@corktally/rules/products';
 import { lineTotal, PAYMENT_NAMES, saleTotal } from '@corktally/rules/sales';
 import ActionButton from '../../components/ActionButton.js';
 import Card from '../../components/Card.js';
-
 import IconTile from '../../components/IconTile.js';
 import ListRow from '../../components/ListRow.js';
 import Notice from '../../components/Notice.js';

@@ -10,7 +10,7 @@ import SearchField from '../../components/SearchField.js';
 import { CATEGORY_CHOICES } from '../../constants/choices.js';
 import { usePrompts } from '../../context/PromptContext.js';
 import { useTill, useTillValue } from '../../context/TillContext.js';
-import { useProductSearch } from '../../hooks/useProductSearch.js';
+import { createCategoryFilter, useProductSearch } from '../../hooks/useProductSearch.js';
 import { useIsCramped } from '../../hooks/useRoom.js';
 import { useScanner } from '../../hooks/useScanner.js';
 import { countText } from '../../utils/words.js';
@@ -26,8 +26,7 @@ export default memo(function Shelf({ ref, onAdd }) {
   const usedScanner = useRef(false);
   const [category, setCategory] = useState('all');
   const [refused, setRefused] = useState();
-  const isInCategory = (product) => product.category === category;
-  const listing = useProductSearch(category, category === 'all' ? undefined : isInCategory);
+  const listing = useProductSearch(category, createCategoryFilter(category));
 
   const add = useCallback(
     (productId) => {

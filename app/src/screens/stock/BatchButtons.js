@@ -4,7 +4,6 @@ import ActionButton from '../../components/ActionButton.js';
 import { usePrompts } from '../../context/PromptContext.js';
 import { useTillValue } from '../../context/TillContext.js';
 import { plural } from '../../utils/words.js';
-
 import { BATCH_NAMES } from './useBatch.js';
 
 function getReviewButtonProps(draft) {

@@ -8,7 +8,7 @@ import SearchField from '../../components/SearchField.js';
 import { gap } from '../../constants/theme.js';
 import { useShop, useTill, useTillValue } from '../../context/TillContext.js';
 import { useHeader } from '../../hooks/useHeader.js';
-import { useProductSearch } from '../../hooks/useProductSearch.js';
+import { createCategoryFilter, useProductSearch } from '../../hooks/useProductSearch.js';
 import { useScanner } from '../../hooks/useScanner.js';
 import { dotted } from '../../utils/words.js';
 import { ClearDraftButton, ReviewButton } from './BatchButtons.js';
@@ -29,7 +29,7 @@ export default function BatchScreen({ navigation, route }) {
   const [view, setView] = useState({ filter: route.params.filter ?? 'all', category: 'all' });
 
   const passes = batchFilter(view.filter, draft, stock);
-  const isInCategory = ({ category }) => view.category === 'all' || category === view.category;
+  const isInCategory = createCategoryFilter(view.category) ?? (() => true);
   // A product archived since its row was typed stays, or that row could never be changed.
   const matches = (product) =>
     (!product.archived || draft.row(product.id)) && isInCategory(product) && passes(product.id);

@@ -12,10 +12,7 @@ import { useBatchDraft, useConfirmBatch } from './useBatch.js';
 export default function CountOneScreen({ navigation, route }) {
   const { productId } = route.params;
   const draft = useBatchDraft('count', productId);
-  const [note, isReady] = useTillValue(() => [
-    draft.note(),
-    draft.rows().some((row) => !row.error),
-  ]);
+  const [note, isReady] = useTillValue(() => [draft.note(), draft.getTally().validCount > 0]);
   const confirm = useConfirmBatch(draft, { onDone: () => navigation.popTo('Tabs') });
 
   return (

@@ -1,7 +1,6 @@
 import { formatMinorUnits } from '@corktally/rules/money';
 import { sumOf, unitCount } from '@corktally/rules/sales';
 import CardList, { section } from '../../components/CardList.js';
-
 import Figures from '../../components/Figures.js';
 import MainAction from '../../components/MainAction.js';
 import Notice from '../../components/Notice.js';

@@ -40,12 +40,12 @@ export function createCart({ drafts, queue, account, catalogue, stock, clock, ne
       : parseQuantity(text, QTY_RANGE).error;
   }
 
-  const canComplete = () => current().lines.length > 0 && !current().lines.some(problemWith);
+  const hasProblem = () => current().lines.some(problemWith);
 
   async function saveSale() {
     const cartKey = key();
     const { id: cartId, lines, paymentMethod } = current();
-    if (!canComplete())
+    if (lines.length === 0 || hasProblem())
       throw new Error(lines.map(problemWith).find(Boolean) ?? 'The cart is empty');
     const { id: shopId, name: shopName, currency, currencyDecimals } = account.shop();
     const { id: userId, displayName: sellerName } = account.user();
@@ -76,7 +76,7 @@ export function createCart({ drafts, queue, account, catalogue, stock, clock, ne
     current,
     setQty,
     problemWith,
-    canComplete,
+    hasProblem,
     qtyOf: (productId) => lineOf(productId)?.qty ?? 0,
     setPayment: (paymentMethod) => change({ paymentMethod }),
     clear: () => change(EMPTY),
